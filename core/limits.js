@@ -1,0 +1,10 @@
+export const MAX_JSON_BYTES = 1024 * 1024;
+export const MAX_CHECKLIST_ITEMS = 200;
+export const MAX_COMMENT_CHARACTERS = 500;
+export const MAX_PHOTOS = 5;
+export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+export const PHOTO_LONGEST_EDGE = 1600;
+export const MAX_FORM_DAYS = 366;
+export const MAX_CLOCK_LEAD_MS = 10 * 60 * 1000;
+export const MIN_PASSWORD_CHARACTERS = 8;
+export const HISTORY_LENGTH = 30;
