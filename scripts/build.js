@@ -1,0 +1,5 @@
+import { buildApps } from './lib/build.js';
+import { installPackages } from './lib/install.js';
+
+installPackages();
+await buildApps();

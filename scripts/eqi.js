@@ -1,0 +1,8 @@
+// Runs the eqi command from a checkout, installing and building first whatever it needs.
+import { buildApps } from './lib/build.js';
+import { installPackages } from './lib/install.js';
+
+installPackages();
+if (['start', 'demo'].includes(process.argv[2])) await buildApps();
+// In this process, so that a signal reaches the server itself.
+await import('../server/cli.js');
