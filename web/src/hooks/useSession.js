@@ -20,3 +20,10 @@ export const useInvitation = (code) =>
     queryFn: () => api.post('/invitations/lookup', { code }),
     staleTime: Infinity,
   });
+
+/** `{member, organization, sites}` */
+export const useAccount = () => useQuery({ queryKey: ['me'], queryFn: () => api.get('/me') });
+
+/** This browser forgets the token even when the server can't be told. */
+export const useSignOut = () =>
+  useMutation({ mutationFn: () => api.post('/auth/logout'), onSettled: () => writeToken(null) });
