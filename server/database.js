@@ -1,0 +1,64 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { Kysely, PostgresDialect, SqliteDialect, sql } from 'kysely';
+import pg from 'pg';
+import { migrate } from './migrations/index.js';
+import { readBuiltInCatalogue, seedCatalogue } from './services/catalogue.js';
+
+const MAX_CACHED_STATEMENTS = 500;
+
+// Kysely prepares each statement anew, which costs SQLite more than running it.
+function withStatementCache(sqlite) {
+  const statements = new Map();
+  return {
+    close: () => sqlite.close(),
+    prepare(text) {
+      if (statements.size > MAX_CACHED_STATEMENTS) statements.clear();
+      if (!statements.has(text)) statements.set(text, sqlite.prepare(text));
+      return statements.get(text);
+    },
+  };
+}
+
+function sqliteDialect(file) {
+  mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
+  const sqlite = new Sqlite(file);
+  sqlite.pragma('journal_mode = WAL');
+  // Without FULL, a commit that was acknowledged can be lost in a power cut.
+  sqlite.pragma('synchronous = FULL');
+  return new SqliteDialect({ database: withStatementCache(sqlite) });
+}
+
+function postgresDialect(connectionString) {
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000 });
+  // A lost connection fails the request that uses it. Unheard, its event would end the process.
+  const ignore = () => {};
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  return new PostgresDialect({ pool });
+}
+
+/** Connects to a database as it is, for a worker thread or a tool beside a running server. */
+export function connectDatabase({ databaseUrl, databaseFile }) {
+  return new Kysely({ dialect: databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(databaseFile) });
+}
+
+/** Connects, migrates and seeds the catalogue. Close it with `db.destroy()`. */
+export async function openDatabase(config) {
+  const db = connectDatabase(config);
+  try {
+    if (config.databaseUrl) {
+      await migrate(db, 'postgres');
+    } else {
+      // Kysely neither locks nor wraps SQLite's migrations. Closing the connection rolls this back.
+      await sql`begin immediate`.execute(db);
+      await migrate(db, 'sqlite');
+      await sql`commit`.execute(db);
+    }
+    await seedCatalogue(db, readBuiltInCatalogue());
+    return db;
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+}

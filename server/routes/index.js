@@ -1,0 +1,45 @@
+import compress from '@fastify/compress';
+import swagger from '@fastify/swagger';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { notFound } from '../errors.js';
+import { guardRoutes } from './access.js';
+import { accountRoutes } from './accounts.js';
+import { equipmentTypeRoutes } from './equipmentTypes.js';
+import { machineRoutes } from './machines.js';
+import { memberRoutes } from './members.js';
+import { siteRoutes } from './sites.js';
+
+// Each is a Fastify plugin whose options are the context: {db, config, clock}.
+const ROUTES = [accountRoutes, memberRoutes, siteRoutes, equipmentTypeRoutes, machineRoutes];
+
+const OPENAPI = {
+  openapi: '3.1.0',
+  info: { title: 'Construction Equipment Inspection', version: '1' },
+  components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
+};
+
+function prepareExchange(request, reply, done) {
+  const { headers } = request;
+  // HTTP clients label even an empty body, which Fastify would then fail to parse.
+  if (!Number(headers['content-length']) && !headers['transfer-encoding']) delete headers['content-type'];
+  reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+  done();
+}
+
+export async function api(app, { context }) {
+  guardRoutes(app, context);
+  app.addHook('onRequest', prepareExchange);
+  // The reply to a write is small, and compressing it would only hold up the next.
+  app.addHook('onRoute', (route) => {
+    if (route.method !== 'GET') route.compress = false;
+  });
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(swagger, { openapi: OPENAPI, transform: jsonSchemaTransform });
+  app.setNotFoundHandler(() => {
+    throw notFound('address');
+  });
+
+  app.get('/health', { config: { access: 'public' } }, (request, reply) => reply.code(204).send());
+  app.get('/openapi.json', { config: { access: 'public' } }, async () => app.swagger());
+  for (const routes of ROUTES) app.register(routes, context);
+}
