@@ -1,0 +1,42 @@
+import { decode, encode, keyOf } from './entries.js';
+import { makingRoom } from './siteCopies.js';
+
+/**
+ * One user's part of the phone's storage. Every change runs inside `inTurn`, one at a time across all
+ * tabs, so changes land in the order in which they were asked for.
+ */
+export function createStore({ storage, tabs, server, userId }) {
+  const owner = { server, userId };
+  let lastTurn = Promise.resolve();
+
+  async function put(entity, id, data) {
+    const key = keyOf(owner, entity, id);
+    await storage.setItem(key, encode(data));
+    tabs?.announce(key);
+  }
+
+  return {
+    storage,
+    owner,
+    owns: (entry) => entry.server === server && entry.userId === userId,
+
+    inTurn(work) {
+      const turn = lastTurn.then(() => (tabs ? tabs.withLock('eqi-store', work) : work()));
+      lastTurn = turn.catch(() => {});
+      return turn;
+    },
+
+    read: async (entity, id) => decode(entity, await storage.getItem(keyOf(owner, entity, id))),
+
+    put,
+
+    /** Unsent work wins: site copies, which can be downloaded again, give up their room to it. */
+    write: (entity, id, data) => makingRoom(storage, () => put(entity, id, data)),
+
+    async remove(entity, id) {
+      const key = keyOf(owner, entity, id);
+      await storage.removeItem(key);
+      tabs?.announce(key);
+    },
+  };
+}

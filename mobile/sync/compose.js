@@ -1,0 +1,83 @@
+// Turns what a worker did into a record's steps. Each function takes the steps stored so far, and
+// gives them back unchanged when there is nothing new, so that a double tap queues once.
+import { faultIdOf } from '@eqi/core/faults';
+import { newStamp } from '../database/entries.js';
+
+const newStep = (type, id, body) => ({ type, id, stamp: newStamp(), body });
+
+const withPhotos = (step, ownerKind) => [
+  step,
+  ...(step.body.photo_ids ?? []).map((id) =>
+    newStep('photo', id, { owner_kind: ownerKind, owner_id: step.id }),
+  ),
+];
+
+const newId = () =>
+  'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () => Math.floor(Math.random() * 16).toString(16));
+
+const says = (known, report) =>
+  known.severity === report.severity && (known.comment ?? '').trim() === (report.comment ?? '').trim();
+
+/**
+ * `known` lists the reports that are queued or stored. A report never changes once queued, so one that
+ * was edited since goes as a repeat that carries the edit.
+ */
+function reportSteps(typed, known) {
+  const report = { ...typed, photo_ids: typed.photo_ids ?? [] };
+  if (!known.some(({ id }) => id === report.id))
+    return withPhotos(newStep('report', report.id, report), 'fault');
+  const fault = known.filter((other) => faultIdOf(other) === faultIdOf(report));
+  const photo_ids = report.photo_ids.filter((id) => !fault.some((other) => other.photo_ids.includes(id)));
+  if (photo_ids.length === 0 && fault.some((other) => says(other, report))) return [];
+  const id = newId();
+  const repeat = { ...report, id, repeats_id: faultIdOf(report) };
+  // A report needs a comment or a photo.
+  const comment = report.comment?.trim() || (photo_ids.length > 0 ? '' : 'Report changed');
+  return withPhotos(newStep('report', id, { ...repeat, comment, photo_ids }), 'fault');
+}
+
+const extend = (steps, added) => (added.length > 0 ? [...steps, ...added] : steps);
+
+export const addReport = (steps, report, known) => extend(steps, reportSteps(report, known));
+
+export const addCorrection = (steps, correction) =>
+  steps.length > 0 ? steps : withPhotos(newStep('correction', correction.id, correction), 'correction');
+
+export const setStar = (machineId, starred) => [newStep('favorite', machineId, { starred })];
+
+const contentOf = ({ machine_id, kind, performed_at, supersedes_id, answers }) =>
+  JSON.stringify([machine_id, kind, performed_at, supersedes_id ?? null, answers]);
+
+/** `stored` is the server's summary of this inspection, if the phone has one. */
+export function addInspection(steps, { id, faults = [], ...inspection }, { known, stored, now }) {
+  const { machine_id, site_id } = inspection;
+  const added = faults.flatMap((report) =>
+    reportSteps({ ...report, machine_id, site_id, inspection_id: id }, known),
+  );
+  const earlier = steps.find((step) => step.type === 'inspection');
+  const wasReturned =
+    earlier?.reply && stored?.status === 'returned' && stored.revision >= earlier.body.revision;
+  if (earlier && !wasReturned && contentOf(earlier.body) === contentOf(inspection))
+    return extend(steps, added);
+
+  // Each report is carried as it was first queued. One that the server has sent back needs no carrying.
+  const queued = [...known.filter((report) => !report.received_at), ...added.map((step) => step.body)];
+  const body = {
+    ...inspection,
+    faults: faults.flatMap((report) => queued.find((other) => other.id === report.id) ?? []),
+    status: 'submitted',
+    submitted_at: now,
+    revision: Math.max(earlier?.body.revision ?? 0, stored?.revision ?? 0) + 1,
+  };
+  return [...steps.filter((step) => step !== earlier), ...added, newStep('inspection', id, body)];
+}
+
+/** After another phone got there first: count in place of its record, or be stored as "not counted". */
+export function settleConflict(step, choice) {
+  if (!step.problem?.existing) return step;
+  const change =
+    choice === 'copy'
+      ? { supersedes_id: step.problem.existing.id }
+      : { status: 'draft', supersedes_id: null };
+  return newStep('inspection', step.id, { ...step.body, ...change, revision: step.body.revision + 1 });
+}
