@@ -1,0 +1,38 @@
+import { answerOf, reportOf } from '@eqi/core/sheet';
+import { useMemo } from 'react';
+import { useSiteView } from '../../context/WorkspaceContext.js';
+import { ChecklistItem } from './ChecklistItem.js';
+
+const NO_FAULTS = [];
+
+/** A machine's open faults by item id. One that this sheet began is its NG, not a fault already open. */
+function useOpenFaultsByItem(sheet) {
+  const view = useSiteView();
+  const { id, machine_id, filed_reports } = sheet;
+  return useMemo(() => {
+    const byItem = new Map();
+    for (const fault of view.faultsOf(machine_id, { exceptDraftId: id })) {
+      if (filed_reports.some((report) => report.id === fault.id)) continue;
+      byItem.set(fault.item_id, [...(byItem.get(fault.item_id) ?? []), fault]);
+    }
+    return byItem;
+  }, [view, id, machine_id, filed_reports]);
+}
+
+/** The rows of a sheet, from `useSheet`. A tap redraws only its own row. */
+export function SheetItems({ sheet, flagged, actions, onPlaced }) {
+  const faultsByItem = useOpenFaultsByItem(sheet);
+  return sheet.items.map((item, index) => (
+    <ChecklistItem
+      key={item.id}
+      number={index + 1}
+      item={item}
+      answer={answerOf(sheet, item)}
+      report={reportOf(sheet, item)}
+      openFaults={faultsByItem.get(item.id) ?? NO_FAULTS}
+      flagged={flagged.has(item.id)}
+      actions={actions}
+      onPlaced={onPlaced}
+    />
+  ));
+}

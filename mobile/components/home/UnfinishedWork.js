@@ -1,0 +1,63 @@
+import { isStopUse } from '@eqi/core/faults';
+import { formatPeriod } from '@eqi/core/periods';
+import { can } from '@eqi/core/permissions';
+import { countAnswered, periodOfSheet } from '@eqi/core/sheet';
+import { KIND_NAMES } from '@eqi/core/words';
+import { useNavigation } from '@react-navigation/native';
+import { useMember, useSiteView, useWorkspaceState } from '../../context/WorkspaceContext.js';
+import { Badge } from '../ui/Badge.js';
+import { ListRow } from '../ui/List.js';
+
+const ROW_FOR_DRAFT = {
+  inspection: (sheet, timeZone) => ({
+    title: `Finish ${sheet.machine.mgmt_no}`,
+    subtitle: `${KIND_NAMES[sheet.kind]} · ${formatPeriod(periodOfSheet(sheet, Date.now(), timeZone))} · ${countAnswered(sheet)} of ${sheet.items.length} answered`,
+    screen: 'Checklist',
+  }),
+  report: (draft) => ({
+    title: `Finish the fault report on ${draft.machine.mgmt_no}`,
+    screen: 'ReportFault',
+  }),
+  correction: (draft) => ({
+    title: `Finish the correction on ${draft.machine.mgmt_no}`,
+    screen: 'Correction',
+  }),
+};
+
+/** Drafts to finish, and inspections that an approver returned. */
+export function UnfinishedWork() {
+  const navigation = useNavigation();
+  const { site, returned } = useSiteView();
+  const member = useMember();
+  const drafts = useWorkspaceState((state) => state.drafts).filter((draft) => draft.site_id === site.id);
+  const toEdit = returned.filter(
+    ({ id }) => can(member, 'inspect') && !drafts.some((draft) => draft.id === id),
+  );
+
+  return (
+    <>
+      {toEdit.map(({ id, machine, return_reason }) => (
+        <ListRow
+          key={id}
+          icon="arrow-undo"
+          title={`Returned: ${machine.mgmt_no}`}
+          subtitle={return_reason}
+          onPress={() => navigation.navigate('Checklist', { returnedId: id })}
+        />
+      ))}
+      {drafts.map((draft) => {
+        const { screen, ...row } = ROW_FOR_DRAFT[draft.type](draft, site.time_zone);
+        return (
+          <ListRow
+            key={draft.id}
+            icon="create"
+            {...row}
+            onPress={() => navigation.navigate(screen, { draftId: draft.id })}
+          >
+            {draft.reports.some(isStopUse) && <Badge tone="stop" label="Stop-use report not sent" />}
+          </ListRow>
+        );
+      })}
+    </>
+  );
+}

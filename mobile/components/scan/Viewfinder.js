@@ -1,0 +1,94 @@
+import '../../device/qrDecoder';
+import { useIsFocused } from '@react-navigation/native';
+import { CameraView } from 'expo-camera';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useScanner } from '../../hooks/useScanner.js';
+import { colors, layout, radius, space } from '../../styles/theme.js';
+import { SubmissionNotice } from '../checklist/SubmissionNotice.js';
+import { Button } from '../ui/Button.js';
+import { Notice } from '../ui/Notice.js';
+import { Text } from '../ui/Text.js';
+import { LabelNotice } from './LabelNotice.js';
+
+const QR_ONLY = { barcodeTypes: ['qr'] };
+
+export function Viewfinder({ onPickByHand }) {
+  const { notice, onSighting } = useScanner();
+  const isFocused = useIsFocused();
+  const [torch, setTorch] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  return (
+    <View style={styles.night}>
+      {/* A mounted camera keeps scanning under the next screen. */}
+      {isFocused && (
+        <CameraView
+          style={StyleSheet.absoluteFill}
+          barcodeScannerSettings={QR_ONLY}
+          enableTorch={torch}
+          onBarcodeScanned={onSighting}
+          onCameraReady={() => setHasFailed(false)}
+          onMountError={() => setHasFailed(true)}
+        />
+      )}
+      <View style={styles.aim}>
+        <View style={styles.frame} />
+        <Text variant="label" color={colors.onFill} style={styles.guide}>
+          Point at the machine’s label
+        </Text>
+      </View>
+      <View style={styles.overlay}>
+        <SubmissionNotice />
+        {hasFailed && (
+          <Notice
+            tone="error"
+            title="The camera did not start"
+            message="Close other apps that use it, or pick from the list."
+          />
+        )}
+        <View style={layout.fill} />
+        <LabelNotice notice={notice} />
+        <View style={styles.controls}>
+          <Button
+            label={torch ? 'Torch off' : 'Torch'}
+            icon="flashlight"
+            variant={torch ? 'primary' : 'night'}
+            style={layout.fill}
+            onPress={() => setTorch(!torch)}
+          />
+          <Button label="Pick from list" variant="night" style={layout.fill} onPress={onPickByHand} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  night: { flex: 1, backgroundColor: colors.night },
+  aim: {
+    position: 'absolute',
+    inset: 0,
+    bottom: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.lg,
+  },
+  frame: {
+    width: '66%',
+    maxWidth: 300,
+    aspectRatio: 1,
+    borderWidth: 3,
+    borderColor: colors.onFill,
+    borderRadius: 16,
+  },
+  guide: {
+    ...layout.centredText,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+    backgroundColor: colors.night,
+  },
+  overlay: { flex: 1, padding: space.md, gap: space.sm },
+  controls: { flexDirection: 'row', gap: space.md },
+});

@@ -1,0 +1,4 @@
+export function watchConnection(server, listener) {
+  addEventListener('online', listener);
+  return () => removeEventListener('online', listener);
+}

@@ -1,0 +1,100 @@
+import { isStopUse } from '@eqi/core/faults';
+import { parseReading } from '@eqi/core/readings';
+import * as sheets from '@eqi/core/sheet';
+import { useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { tellToTagOut } from '../components/faults/TagOut.js';
+import { confirm, tell } from '../components/Modal/questions.js';
+import { useWorkspace } from '../context/WorkspaceContext.js';
+import { newId } from '../device/ids';
+import { describeSaveFailure, useDraft } from './useDraft.js';
+
+export const newStamp = () => ({ id: newId(), now: new Date().toISOString() });
+
+const confirmDiscardingReport = () =>
+  confirm({
+    title: 'Discard this fault report?',
+    message: 'Its comment and photos will be removed.',
+    label: 'Discard report',
+    variant: 'danger',
+    dismissLabel: 'Keep it',
+  });
+
+/** A checklist being filled in: the sheet, the items flagged as lacking something, and what a row can do. */
+export function useSheet(initial) {
+  const workspace = useWorkspace();
+  const { draft: sheet, isStored, current, change, saveError } = useDraft(initial);
+  const [flagged, setFlagged] = useState(() => new Set());
+
+  const actions = useMemo(() => {
+    const flag = (items) => setFlagged((before) => new Set([...before, ...items.map((item) => item.id)]));
+    const typedFor = (item) => sheets.answerOf(current(), item).typed;
+
+    function judge(item) {
+      change((before) => sheets.judgeReading(before, item, newStamp()));
+      if (parseReading(typedFor(item)).error) flag([item]);
+    }
+
+    /** Queues stop-use reports ahead of the sheet. Resolves to whether they were stored. */
+    async function sendAhead(reports) {
+      const { id, machine, machine_id, site_id } = current();
+      try {
+        for (const report of reports.map(sheets.readyToSend)) {
+          await workspace.report({ ...report, machine_id, site_id, inspection_id: id });
+          await change((before) => sheets.markFiled(before, report));
+        }
+      } catch (error) {
+        await tell({ title: 'The report was not sent', message: describeSaveFailure(error) });
+        return false;
+      }
+      tellToTagOut(
+        machine,
+        reports.map((report) => report.id),
+      );
+      return true;
+    }
+
+    return {
+      draftId: current().id,
+      current,
+      change,
+      judge,
+      sendAhead,
+      type: (item, typed) => change((before) => sheets.typeReading(before, item, typed, newStamp())),
+      changeReport: (id, changes) => change((before) => sheets.changeReport(before, id, changes)),
+
+      async choose(item, result) {
+        Keyboard.dismiss();
+        if (result === 'ok' && sheets.findReadingProblem(item, typedFor(item))) {
+          judge(item);
+          // An NG that stands is reason enough: its report shows the reading against the limits.
+          if (sheets.answerOf(current(), item).result !== 'ng') flag([item]);
+          return;
+        }
+        const report = sheets.reportOf(current(), item);
+        if (result !== 'ng' && report && sheets.hasDetails(report) && !(await confirmDiscardingReport()))
+          return;
+        change((before) => sheets.setResult(before, item, result, newStamp()));
+      },
+
+      async reportNow(item) {
+        Keyboard.dismiss();
+        const report = sheets.reportOf(current(), item);
+        if (!report || !isStopUse(report)) return;
+        if (sheets.findReportProblem(report)) flag([item]);
+        else await sendAhead([report]);
+      },
+
+      /** Judges any reading still being typed, then flags and returns the items that block Submit. */
+      review() {
+        Keyboard.dismiss();
+        change((before) => sheets.judgeAllReadings(before, newStamp));
+        const blocked = sheets.findBlockedItems(current());
+        flag(blocked);
+        return blocked;
+      },
+    };
+  }, [workspace, current, change]);
+
+  return { sheet, isStored, flagged, actions, saveError };
+}
