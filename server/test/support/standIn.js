@@ -23,13 +23,14 @@ function createClock(start) {
 /**
  * The real server on loopback, on in-memory SQLite or a fresh database beside DATABASE_URL.
  * `now` sets its clock, `env` adds settings, and `extend(app)` runs before each listen.
+ * Forms need `onDisk`: they are made by another process, which can't open an in-memory database.
  */
-export async function startStandIn({ now, env, extend, logger } = {}) {
+export async function startStandIn({ now, env, extend, logger, onDisk } = {}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'eqi-stand-in-'));
   const database = await createScratchDatabase();
   const config = {
     ...readConfig({ ...env, PORT: '0', DATA_DIR: dataDir, DATABASE_URL: database.url }),
-    databaseFile: ':memory:',
+    ...(!onDisk && { databaseFile: ':memory:' }),
     passwordCost: { N: 16, r: 1, p: 1 },
   };
   const context = { db: await openDatabase(config), config, clock: createClock(now) };
