@@ -56,7 +56,7 @@ export const insertMachine = (db, machine) => db.insertInto('machines').values(t
 export const updateMachine = (db, id, changes) =>
   db.updateTable('machines').set(toRow(changes)).where('id', '=', id).execute();
 
-export const lockMachine = (trx, id) => lockRow(trx, 'machines', id);
+export const lockMachine = (trx, id) => lockRow(trx, 'machines', { id }, 'name');
 
 /** Runs `write` in a transaction, one at a time for each machine. For writes that depend on a read. */
 export const withMachineLock = (db, id, write) =>

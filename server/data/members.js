@@ -1,5 +1,5 @@
 import { comparable, sortedBy } from '@eqi/core/text';
-import { rowCodec } from './rows.js';
+import { lockRow, rowCodec } from './rows.js';
 
 const { toRow, all, first } = rowCodec({ flags: ['active'], json: ['roles', 'site_ids'] });
 
@@ -41,3 +41,5 @@ export const insertMember = (db, member) =>
 
 export const updateMember = (db, userId, changes) =>
   first(db.updateTable('members').set(toRow(changes)).where('user_id', '=', userId).returning(COLUMNS));
+
+export const lockMember = (trx, user_id) => lockRow(trx, 'members', { user_id }, 'display_name');

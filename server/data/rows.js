@@ -17,14 +17,14 @@ export function rowCodec({ flags = [], json = [] }) {
 }
 
 /**
- * Makes other transactions that lock this row wait until this one ends. It is an update, since SQLite
- * has no `for update`; there it takes the one write lock.
+ * Makes other transactions that lock this row wait until this one ends. SQLite has no `for update`,
+ * so this sets a column that no index holds to itself; there that takes the one write lock.
  */
-export function lockRow(trx, table, id) {
+export function lockRow(trx, table, key, idleColumn) {
   return trx
     .updateTable(table)
-    .set((eb) => ({ name: eb.ref('name') }))
-    .where('id', '=', id)
+    .set((eb) => ({ [idleColumn]: eb.ref(idleColumn) }))
+    .where((eb) => eb.and(key))
     .execute();
 }
 
@@ -36,4 +36,20 @@ export function groupBy(items, keyOf) {
     groups.get(key).push(item);
   }
   return groups;
+}
+
+const DUPLICATE_CODES = ['23505', 'SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY'];
+
+/**
+ * Runs a write again when a unique index refuses it: another request got in after its reads, and the
+ * next try sees that request's rows. `write` is told whether this is its first try.
+ */
+export async function retryOnDuplicate(write, tries = 4) {
+  for (let attempt = 1; ; attempt += 1) {
+    try {
+      return await write(attempt === 1);
+    } catch (error) {
+      if (attempt === tries || !DUPLICATE_CODES.includes(error.code)) throw error;
+    }
+  }
 }

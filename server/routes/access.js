@@ -1,15 +1,26 @@
 // Each route says who may call it, in `config`:
 //   access: 'public', 'member' (anyone signed in), or an action from core's permissions.
 //   target: what its :id names. That is loaded as `request.target`, for members of its site only.
-import { can, roleFor } from '@eqi/core/permissions';
+import { roleFor } from '@eqi/core/permissions';
 import { id } from '@eqi/core/schemas/fields';
-import { ROLE_NAMES } from '@eqi/core/words';
 import { z } from 'zod';
-import { ApiError } from '../errors.js';
-import { reachMachine, reachSite } from '../services/reach.js';
+import {
+  reachFault,
+  reachInspection,
+  reachMachine,
+  reachPhoto,
+  reachSite,
+  requireRole,
+} from '../services/reach.js';
 import { authenticate } from '../services/sessions.js';
 
-const TARGETS = { site: reachSite, machine: reachMachine };
+const TARGETS = {
+  site: reachSite,
+  machine: reachMachine,
+  inspection: reachInspection,
+  fault: reachFault,
+  photo: reachPhoto,
+};
 
 export const idParams = z.object({ id });
 
@@ -31,12 +42,7 @@ export function guardRoutes(app, context) {
     // Before the body is read, so that a stranger can't make the server take in a photo.
     route.onRequest = prepend(async (request) => {
       request.member = await authenticate(context, bearerToken(request));
-      if (role && !can(request.member, access)) {
-        throw new ApiError(
-          'role_not_held',
-          `This needs the ${ROLE_NAMES[role]} role. Ask your administrator.`,
-        );
-      }
+      if (role) requireRole(request.member, access);
     }, route.onRequest);
 
     if (!target) return;

@@ -5,12 +5,26 @@ import { notFound } from '../errors.js';
 import { guardRoutes } from './access.js';
 import { accountRoutes } from './accounts.js';
 import { equipmentTypeRoutes } from './equipmentTypes.js';
+import { faultRoutes } from './faults.js';
+import { inspectionRoutes } from './inspections.js';
 import { machineRoutes } from './machines.js';
 import { memberRoutes } from './members.js';
+import { photoRoutes } from './photos.js';
 import { siteRoutes } from './sites.js';
+import { snapshotRoutes } from './snapshot.js';
 
 // Each is a Fastify plugin whose options are the context: {db, config, clock}.
-const ROUTES = [accountRoutes, memberRoutes, siteRoutes, equipmentTypeRoutes, machineRoutes];
+const ROUTES = [
+  accountRoutes,
+  memberRoutes,
+  siteRoutes,
+  equipmentTypeRoutes,
+  machineRoutes,
+  inspectionRoutes,
+  faultRoutes,
+  photoRoutes,
+  snapshotRoutes,
+];
 
 const OPENAPI = {
   openapi: '3.1.0',

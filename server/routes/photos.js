@@ -1,0 +1,39 @@
+import { MAX_PHOTO_BYTES } from '@eqi/core/limits';
+import { id } from '@eqi/core/schemas/fields';
+import multipart from '@fastify/multipart';
+import { z } from 'zod';
+import { readPhoto } from '../services/photoFiles.js';
+import { savePhoto } from '../services/photos.js';
+
+const uploadSchema = z.object({
+  id,
+  owner_kind: z.enum(['fault', 'correction', 'machine']),
+  owner_id: id,
+  file: z.instanceof(Buffer, { error: 'must be a JPEG file' }).meta({ type: 'string', format: 'binary' }),
+});
+
+const sizeQuery = z.object({ size: z.enum(['full', 'thumb']).default('full') });
+
+export async function photoRoutes(app, context) {
+  await app.register(multipart, {
+    attachFieldsToBody: 'keyValues',
+    limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10, fieldSize: 1024 },
+  });
+
+  app.post(
+    '/photos',
+    { config: { access: 'member' }, schema: { consumes: ['multipart/form-data'], body: uploadSchema } },
+    ({ member, body }) => savePhoto(context, member, body),
+  );
+
+  app.get(
+    '/photos/:id',
+    { config: { access: 'member', target: 'photo' }, schema: { querystring: sizeQuery } },
+    async ({ target, query }, reply) => {
+      const bytes = await readPhoto(context.config.photoDir, target.object_key, query.size);
+      // A photo never changes, but whoever signs in next on that browser may not be allowed to see it.
+      reply.header('cache-control', 'private, max-age=86400').header('vary', 'authorization');
+      return reply.type('image/jpeg').send(bytes);
+    },
+  );
+}
