@@ -1,18 +1,30 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { api } from '../api/client.js';
+import { signInToPhoneApp } from '../api/phoneApp.js';
 import { onTokenChange, readToken, writeToken } from '../api/token.js';
 
 export const useToken = () => useSyncExternalStore(onTokenChange, readToken);
 
-const useSignInThrough = (path) =>
-  useMutation({ mutationFn: (body) => api.post(path, body), onSuccess: ({ token }) => writeToken(token) });
+const useSignInThrough = (path, andThen) =>
+  useMutation({
+    mutationFn: (body) => api.post(path, body),
+    onSuccess(session) {
+      writeToken(session.token);
+      andThen?.(session);
+    },
+  });
 
 export const useSignIn = () => useSignInThrough('/auth/login');
 
-export const useSetUp = () => useSignInThrough('/setup');
+/** The first thing to do in a new organisation is to add a machine, which is done in the phone app. */
+export const useSetUp = () =>
+  useSignInThrough('/setup', (session) => {
+    signInToPhoneApp(session);
+    window.location.replace('/app/');
+  });
 
-export const useAcceptInvitation = () => useSignInThrough('/invitations/accept');
+export const useAcceptInvitation = () => useSignInThrough('/invitations/accept', signInToPhoneApp);
 
 export const useInvitation = (code) =>
   useQuery({

@@ -21,13 +21,9 @@ export function SetupPage() {
   if (setUp.isSuccess) {
     return (
       <CardPage title="Your organisation is ready">
-        <p role="status">Next, add your first machine in the phone app. It runs in this browser too.</p>
-        <a className="btn btn-primary mb-2" href="/app/">
-          Open the phone app
-        </a>
-        <Link className="btn btn-outline-primary" to="/">
-          Open the web app
-        </Link>
+        <p role="status" className="mb-0">
+          Opening the phone app, where you add your first machine…
+        </p>
       </CardPage>
     );
   }
