@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { camera } from './camera.js';
 import { resetDevice } from './device.js';
+import { nfc } from './nfc.js';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -52,6 +53,7 @@ beforeEach(async () => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   jest.clearAllMocks();
   camera.reset();
+  nfc.reset();
   resetDevice();
   await AsyncStorage.clear();
 });
