@@ -9,6 +9,7 @@ import { DialogHost } from '../components/Modal/DialogHost.js';
 import { useSession } from '../context/SessionContext.js';
 import { useMember, WorkspaceProvider } from '../context/WorkspaceContext.js';
 import { useConflictPrompt } from '../hooks/useConflictPrompt.js';
+import { useInterruptedPhotos } from '../hooks/useDraftPhotos.js';
 import { useMustChooseSite } from '../hooks/useSites.js';
 import { SCREENS } from './screens.js';
 import { SignInScreen } from './SignInScreen.js';
@@ -64,6 +65,7 @@ function SiteScreens() {
   const [routeName, setRouteName] = useState(null);
   const trackRoute = () => setRouteName(navigation.getCurrentRoute().name);
   useConflictPrompt(navigation, routeName);
+  useInterruptedPhotos();
   return (
     <NavigationContainer
       ref={navigation}

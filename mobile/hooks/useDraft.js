@@ -1,7 +1,7 @@
 import { useCallback, useRef, useState } from 'react';
 import { useWorkspace, useWorkspaceState } from '../context/WorkspaceContext.js';
 
-const findDraft = (state, id) => state.drafts.find((draft) => draft.id === id);
+export const findDraft = (state, id) => state.drafts.find((draft) => draft.id === id);
 
 export const describeSaveFailure = (error) =>
   `This could not be saved on the phone (${error.message}). Stay on this screen, free some space, and try again.`;

@@ -39,7 +39,7 @@ export const space = { xs: 4, sm: 8, md: 12, card: 15, lg: 20, xl: 32 };
 
 export const radius = { control: 8, card: 10 };
 
-export const size = { touch: 48, control: 52, column: 640 };
+export const size = { touch: 48, control: 52, tile: 100, column: 640 };
 
 export const fonts = {
   regular: 'OpenSans_400Regular',

@@ -3,6 +3,7 @@ import { colors } from '../../styles/theme.js';
 import { ChoiceGroup } from '../Form/ChoiceGroup.js';
 import { CommentField } from '../Form/CommentField.js';
 import { FieldError, FieldLabel } from '../Form/TextField.js';
+import { DraftPhotos } from '../photos/DraftPhotos.js';
 
 const SEVERITIES = [
   { value: 'stop_use', label: SEVERITY_NAMES.stop_use, color: colors.ng, icon: 'hand-left' },
@@ -10,7 +11,7 @@ const SEVERITIES = [
 ];
 
 /** The Fault Report. `problem` is core's `findReportProblem`, once it should be shown. */
-export function ReportFields({ report, problem, onChange }) {
+export function ReportFields({ draftId, report, problem, onChange }) {
   const errorAt = (field) => (problem?.field === field ? problem.message : undefined);
   return (
     <>
@@ -22,6 +23,7 @@ export function ReportFields({ report, problem, onChange }) {
         onChange={(severity) => onChange({ severity })}
       />
       <FieldError message={errorAt('severity')} />
+      <DraftPhotos draftId={draftId} owner={report} onChange={onChange} />
       <CommentField
         value={report.comment}
         error={errorAt('comment')}
