@@ -6,6 +6,7 @@ import { guardRoutes } from './access.js';
 import { accountRoutes } from './accounts.js';
 import { equipmentTypeRoutes } from './equipmentTypes.js';
 import { faultRoutes } from './faults.js';
+import { formRoutes } from './forms.js';
 import { inspectionRoutes } from './inspections.js';
 import { machineRoutes } from './machines.js';
 import { memberRoutes } from './members.js';
@@ -24,6 +25,7 @@ const ROUTES = [
   faultRoutes,
   photoRoutes,
   snapshotRoutes,
+  formRoutes,
 ];
 
 const OPENAPI = {

@@ -13,18 +13,19 @@ import { Panel } from '../Page.jsx';
 const OUTCOMES = {
   approved: 'Approved. Its answers can no longer change.',
   returned: 'Returned. It waits for its inspector to send it again.',
+  superseded: 'A correction copy counts in place of this record.',
   draft: 'This record is not counted, so it needs no approval.',
 };
 
 function Decision({ inspection, approve, sendBack }) {
   const isOwn = isOwnInspection(useSite().member, inspection);
   const [isReturning, setReturning] = useState(false);
-  const isWaiting = inspection.status === 'submitted';
+  const isWaiting = inspection.pending;
   return (
     <>
       <ErrorAlert error={approve.error} />
       <p role="status" className="mb-0">
-        {OUTCOMES[inspection.status]}
+        {!isWaiting && OUTCOMES[inspection.superseded_by ? 'superseded' : inspection.status]}
       </p>
       {isWaiting && (
         <div className="d-flex flex-wrap gap-2">

@@ -1,0 +1,76 @@
+// What the forms read. These queries are large, and run only in a form's own process.
+import { rowCodec } from './rows.js';
+
+const BATCH_SIZE = 500;
+
+const LISTED = [
+  ...['id', 'machine_id', 'kind', 'method', 'status', 'period', 'superseded_by', 'result', 'ng_items'],
+  ...['performed_at', 'claimed_at', 'submitted_at', 'received_at', 'inspector_name', 'passes_open_fault'],
+  ...['approver_name', 'approved_at', 'return_reason', 'guidance'],
+];
+
+const { all, first } = rowCodec({ json: ['ng_items', 'answers', 'trail', 'covers'] });
+
+/** The machines that are at the site, or ever were. */
+const machineIdsOf = (db, siteId) =>
+  db
+    .selectFrom('machine_stays')
+    .select('machine_id')
+    .where('site_id', '=', siteId)
+    .union(db.selectFrom('machines').select('id as machine_id').where('site_id', '=', siteId));
+
+/** Every machine that was ever at the site, and those machines' rows in the tables of their history. */
+export async function readMachineHistories(db, siteId) {
+  const rowsOf = (table, order) =>
+    all(db.selectFrom(table).selectAll().where('machine_id', 'in', machineIdsOf(db, siteId)).orderBy(order));
+  return {
+    machines: await db
+      .selectFrom('machines')
+      .innerJoin('equipment_types', 'equipment_types.id', 'machines.type_id')
+      .select(['machines.id', 'site_id', 'machines.name', 'mgmt_no', 'owner', 'qr_code', 'retired'])
+      .select('equipment_types.name as type_name')
+      .where('machines.id', 'in', machineIdsOf(db, siteId))
+      .execute(),
+    stays: await rowsOf('machine_stays', 'began_at'),
+    reports: await rowsOf('reports', 'reported_at'),
+    corrections: await rowsOf('corrections', 'received_at'),
+    closures: await rowsOf('closures', 'closed_at'),
+  };
+}
+
+const inspectionsAt = (db, siteId) =>
+  db.selectFrom('inspections').select(LISTED).where('site_id', '=', siteId);
+
+/** Those performed from `start` until `end`, oldest first, with the large columns named in `include`. */
+export async function* streamInspections(db, { siteId, start, end, kind, include = [] }) {
+  const query = inspectionsAt(db, siteId)
+    .select(include)
+    .where('performed_at', '<', end)
+    .$if(Boolean(kind), (builder) => builder.where('kind', '=', kind))
+    .orderBy('performed_at')
+    .orderBy('id')
+    .limit(BATCH_SIZE);
+  let last = { performed_at: start, id: '' };
+  while (last) {
+    const batch = await all(
+      query.where(({ eb, refTuple, tuple }) =>
+        eb(refTuple('performed_at', 'id'), '>', tuple(last.performed_at, last.id)),
+      ),
+    );
+    yield* batch;
+    last = batch[BATCH_SIZE - 1];
+  }
+}
+
+/** The machine's newest record of a kind that counts, among those performed before `end`. */
+export const findLastInspection = (db, { siteId, machineId, kind, end }) =>
+  first(
+    inspectionsAt(db, siteId)
+      .where('machine_id', '=', machineId)
+      .where('kind', '=', kind)
+      .where('performed_at', '<', end)
+      .where('status', '<>', 'draft')
+      .where('superseded_by', 'is', null)
+      .orderBy('performed_at', 'desc')
+      .limit(1),
+  );

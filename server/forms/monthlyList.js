@@ -1,0 +1,141 @@
+import { counts, describeStatus } from '@eqi/core/inspections';
+import { formatDay, formatMonth } from '@eqi/core/periods';
+import { describeLimits, describeReading } from '@eqi/core/readings';
+import { RESULT_NAMES } from '@eqi/core/words';
+import { groupBy } from '../data/rows.js';
+import { ANSWER_COLUMNS, answerRowsOf } from './answerRows.js';
+import { faultsDuring, includesDay } from './history.js';
+import { addNotice, addTable, startTable } from './pdf/table.js';
+import { wholeMonth } from './source.js';
+import {
+  describeCorrections,
+  describeFaultStatus,
+  describeReports,
+  joined,
+  machineCell,
+  resultCell,
+  statusCell,
+} from './wording.js';
+
+const NO_INSPECTIONS = 'No monthly inspections were recorded in this period.';
+
+/**
+ * Each machine with its records in the span and, if none of them counts, the reason as `missing`. The
+ * whole month is read, so that a machine inspected on a day outside the span is not called uninspected.
+ */
+async function readMonth(source, span) {
+  const ofMonth = await source.listInspections(wholeMonth(span.month), {
+    kind: 'monthly',
+    include: ['answers'],
+  });
+  const byMachine = groupBy(ofMonth, (record) => record.machine_id);
+  const isInSpan = (record) => includesDay(span, record.day);
+  return source.machinesDuring(span, ofMonth.filter(isInSpan)).map((machine) => {
+    const records = byMachine.get(machine.id) ?? [];
+    const counting = records.find(counts);
+    const elsewhen =
+      counting && !isInSpan(counting) && `Inspected ${formatDay(counting.day)}, outside this period`;
+    return { machine, records: records.filter(isInSpan), missing: counting ? elsewhen : 'Not inspected' };
+  });
+}
+
+const SUMMARY_COLUMNS = [
+  { name: 'Machine', share: 21, cell: ({ machine }) => machineCell(machine) },
+  { name: 'Date', share: 13, cell: ({ record }) => record && formatDay(record.day) },
+  { name: 'Inspector', share: 16, cell: ({ record }) => record?.inspector_name },
+  { name: 'Result', share: 22, cell: ({ record }) => record && resultCell(record) },
+  {
+    name: 'Status',
+    share: 12,
+    cell: ({ record, missing }) => (record ? statusCell(record) : { text: missing, bold: true }),
+  },
+  { name: 'Approver', share: 16, cell: ({ record }) => record?.approver_name },
+];
+
+const summaryRowsOf = ({ machine, records, missing }) => [
+  ...(missing ? [{ machine, missing }] : []),
+  ...records.map((record) => ({ machine, record })),
+];
+
+const ITEM_COLUMNS = [
+  { name: 'No.', share: 5, centred: true },
+  { name: 'Item', share: 55 },
+  { name: 'Result', share: 8, centred: true },
+  { name: 'Reading', share: 13 },
+  { name: 'Limits', share: 19 },
+];
+
+const itemCells = (answer, index) => [
+  index + 1,
+  answer.item_text,
+  { text: RESULT_NAMES[answer.result], bold: answer.result === 'ng', shaded: answer.result === 'ng' },
+  answer.value !== null && describeReading(answer.value, answer.unit),
+  describeLimits(answer),
+];
+
+const titleOf = (machine, status) => `${machine.mgmt_no} · ${machine.name} · ${status}`;
+
+function describeSigning(record, printTime) {
+  const { machine, inspector_name, performed_at, approver_name, approved_at } = record;
+  const approval = approved_at ? `Approved ${printTime(approved_at)} by ${approver_name}` : 'Not approved';
+  return `${machine.type_name} · Inspected ${printTime(performed_at)} by ${inspector_name} · ${approval}`;
+}
+
+function addItems(pages, { printTime }, span, entries) {
+  const detailed = entries
+    .map((entry) => ({ ...entry, faults: faultsDuring(entry.machine, span, entry.records) }))
+    .filter(({ records, faults }) => records.length + faults.length > 0);
+  if (detailed.length === 0) return;
+  const heading = `Items and faults, ${formatMonth(span.month)}`;
+  const table = startTable(pages, { heading, columns: ITEM_COLUMNS, follows: true });
+  for (const { machine, records, missing, faults } of detailed) {
+    if (records.length === 0) table.startGroup(titleOf(machine, missing));
+    for (const record of records) {
+      table.startGroup(titleOf(machine, describeStatus(record)));
+      table.addNote(describeSigning(record, printTime));
+      record.answers.map(itemCells).forEach(table.addRow);
+    }
+    for (const fault of faults) {
+      const title = `Fault: ${fault.item_text} · ${describeFaultStatus(fault)}`;
+      table.addNote(joined([title, describeReports(fault, span, printTime), describeCorrections(fault)]));
+    }
+  }
+}
+
+async function* answerRows(source) {
+  for (const span of source.months) {
+    const { month } = span;
+    for (const { machine, records, missing } of await readMonth(source, span)) {
+      if (missing) yield { month, machine, record: { statusName: missing }, answer: {} };
+      for (const record of records) yield* answerRowsOf(record, source, { month });
+    }
+  }
+}
+
+export const monthlyList = {
+  landscape: false,
+
+  async layOut(pages, source) {
+    let isEmpty = true;
+    for (const span of source.months) {
+      const entries = await readMonth(source, span);
+      if (entries.length === 0) continue;
+      isEmpty = false;
+      const inspected = entries.filter(({ missing }) => !missing).length;
+      const hasRecords = entries.some(({ records }) => records.length > 0);
+      addTable(pages, {
+        heading: formatMonth(span.month),
+        note: hasRecords ? `Machines inspected: ${inspected} of ${entries.length}.` : NO_INSPECTIONS,
+        columns: SUMMARY_COLUMNS,
+        records: entries.flatMap(summaryRowsOf),
+      });
+      addItems(pages, source, span, entries);
+    }
+    if (isEmpty) addNotice(pages, NO_INSPECTIONS);
+  },
+
+  csv: (source) => ({
+    columns: { Month: ({ month }) => month, ...ANSWER_COLUMNS },
+    records: answerRows(source),
+  }),
+};

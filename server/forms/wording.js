@@ -1,0 +1,48 @@
+// How the forms put records into words.
+import { describeStatus, reviewMarks } from '@eqi/core/inspections';
+import { formatDay } from '@eqi/core/periods';
+import { FAULT_STATUS_NAMES, RESULT_NAMES, SEVERITY_NAMES } from '@eqi/core/words';
+import { includesDay } from './history.js';
+
+export const joined = (parts, separator = '\n') => parts.filter(Boolean).join(separator);
+
+export const describeSpan = ({ from, to }) =>
+  from === to ? formatDay(from) : `${formatDay(from)} to ${formatDay(to)}`;
+
+export const machineCell = (machine) => `${machine.mgmt_no}\n${machine.name}`;
+
+export const resultName = ({ result }) => (result === 'na' ? 'All N/A' : RESULT_NAMES[result]);
+
+/** The result, its NG items, and whatever else an approver is shown to look at twice. */
+export function resultCell(inspection) {
+  if (inspection.status === 'draft' && inspection.result === 'na') return '';
+  const name = resultName(inspection);
+  const marks = reviewMarks(inspection).filter((mark) => mark !== name);
+  const text = joined([joined([name, inspection.ng_items.join('; ')], ': '), ...marks], ' · ');
+  return { text, bold: inspection.result === 'ng' };
+}
+
+export const statusCell = (inspection) => ({
+  text: describeStatus(inspection),
+  bold: inspection.status === 'draft' || Boolean(inspection.superseded_by),
+});
+
+/** A fault's first report, and its repeats within the span. */
+export const describeReports = (fault, span, printTime) =>
+  fault.reports
+    .filter((report, index) => index === 0 || includesDay(span, report.from))
+    .map(({ reported_at, reported_by_name, severity, comment }, index) => {
+      const what = `${index === 0 ? 'Reported' : 'Seen again'} ${printTime(reported_at)} by ${reported_by_name}`;
+      return `${what}. ${SEVERITY_NAMES[severity]}: ${comment || 'see its photos'}`;
+    })
+    .join('\n');
+
+export const describeCorrections = (fault) =>
+  fault.corrections
+    .map(({ corrected_at, reported_by_name, comment }) => {
+      return `Corrected ${formatDay(corrected_at)} by ${reported_by_name}: ${comment || 'see its photos'}`;
+    })
+    .join('\n');
+
+export const describeFaultStatus = ({ status, closures }) =>
+  joined([FAULT_STATUS_NAMES[status], status === 'closed' && closures.at(-1).closed_by_name], ' by ');
