@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresDialect, SqliteDialect, sql } from 'kysely';
@@ -8,15 +8,35 @@ import { readBuiltInCatalogue, seedCatalogue } from './services/catalogue.js';
 
 const MAX_CACHED_STATEMENTS = 500;
 
+/**
+ * SQLite goes on writing to files that were deleted or replaced under it, and reports success.
+ * Gives a check that throws once that has happened.
+ */
+function watchFiles(sqlite) {
+  const identityOf = (file) => statSync(file, { bigint: true, throwIfNoEntry: false })?.ino;
+  // The first read is what creates the write-ahead log.
+  sqlite.pragma('schema_version');
+  const files = sqlite.memory ? [] : [sqlite.name, `${sqlite.name}-wal`];
+  const opened = files.map(identityOf);
+  return () => {
+    const lost = files.find((file, index) => identityOf(file) !== opened[index]);
+    if (lost) throw new Error(`${lost} was deleted or replaced while in use. Restart the server.`);
+  };
+}
+
 // Kysely prepares each statement anew, which costs SQLite more than running it.
-function withStatementCache(sqlite) {
+function forKysely(sqlite) {
   const statements = new Map();
+  const requireFiles = watchFiles(sqlite);
   return {
     close: () => sqlite.close(),
     prepare(text) {
       if (statements.size > MAX_CACHED_STATEMENTS) statements.clear();
       if (!statements.has(text)) statements.set(text, sqlite.prepare(text));
-      return statements.get(text);
+      const statement = statements.get(text);
+      const startsWrite = !sqlite.inTransaction && !(statement.reader && statement.readonly);
+      if (startsWrite) requireFiles();
+      return statement;
     },
   };
 }
@@ -27,7 +47,7 @@ function sqliteDialect(file) {
   sqlite.pragma('journal_mode = WAL');
   // Without FULL, a commit that was acknowledged can be lost in a power cut.
   sqlite.pragma('synchronous = FULL');
-  return new SqliteDialect({ database: withStatementCache(sqlite) });
+  return new SqliteDialect({ database: forKysely(sqlite) });
 }
 
 function postgresDialect(connectionString) {
