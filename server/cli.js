@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { readFileSync } from 'node:fs';
 import { Command } from 'commander';
+import { backup, restore } from './commands/backup.js';
 import { newOrg } from './commands/newOrg.js';
 import { resetPassword } from './commands/resetPassword.js';
 import { start } from './commands/start.js';
@@ -31,6 +32,8 @@ addCommand(
   start,
 );
 addCommand('new-org', 'print a set-up link for another organisation', newOrg);
+addCommand('backup <folder>', 'copy the database and photos to a new folder, while the server runs', backup);
+addCommand('restore <folder>', 'copy a backup into a DATA_DIR that has no database', restore);
 addCommand('reset-password <email>', "ask for a member's new password, and sign them out", resetPassword);
 
 try {

@@ -12,7 +12,7 @@ const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 // Each photo is read once, so a cache would only hold memory.
 sharp.cache(false);
 
-const thumbnailKey = (key) => key.replace(/\.jpg$/, '.thumb.jpg');
+export const thumbnailKey = (key) => key.replace(/\.jpg$/, '.thumb.jpg');
 
 /** Upright, no larger than `edge`, and with no metadata. */
 const shrink = (bytes, edge) =>
