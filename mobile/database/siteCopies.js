@@ -119,7 +119,7 @@ export async function makingRoom(storage, write, keptKey) {
       return await write();
     } catch (cause) {
       if (await evictCopy(storage, keptKey).catch(() => false)) continue;
-      throw new Error('This phone could not save that. Free some storage space, then try again.', { cause });
+      throw new Error('Storage is full, or not working', { cause });
     }
   }
 }

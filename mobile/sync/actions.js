@@ -1,6 +1,13 @@
 // What a worker can do to the queue. Each action is one write, so a kill leaves all of it or none.
 import { groupUnsent, isUnsent, stepOf } from '../database/records.js';
-import { addCorrection, addInspection, addReport, setStar, settleConflict } from './compose.js';
+import {
+  addCorrection,
+  addInspection,
+  addReport,
+  setStar,
+  settleConflict,
+  withoutProblem,
+} from './compose.js';
 import { laterOf } from './inspectionOverlay.js';
 import { isStopUseStep } from './order.js';
 
@@ -77,7 +84,7 @@ export function createActions({ clock, outbox, drafts, sender, getSnapshot, getV
       );
     },
 
-    retry: (id) => changeItem(id, ({ problem, ...step }) => step),
+    retry: (id) => changeItem(id, withoutProblem),
 
     resolveConflict: (id, choice) => changeItem(id, (step) => settleConflict(step, choice)),
 

@@ -72,6 +72,8 @@ export function addInspection(steps, { id, faults = [], ...inspection }, { known
   return [...steps.filter((step) => step !== earlier), ...added, newStep('inspection', id, body)];
 }
 
+export const withoutProblem = ({ problem, ...step }) => step;
+
 /** After another phone got there first: count in place of its record, or be stored as "not counted". */
 export function settleConflict(step, choice) {
   if (!step.problem?.existing) return step;

@@ -7,6 +7,7 @@ const PASSING_STATUSES = [401, 408, 425, 429];
 const NO_SIGNAL = 'No signal. It is saved on this phone, and will be sent when there is signal.';
 const NOT_OUR_SERVER = 'The network answered, but the server did not. This Wi-Fi may need a sign-in.';
 const PHOTO_GONE = 'One of its photos is no longer on this phone. Everything else is sent without it.';
+const FAULT_NOT_THERE = 'Its fault has not reached the server yet. The correction is sent once it has.';
 const CHANGED_ELSEWHERE =
   'This inspection was changed on another phone. Compare it with the one in History, then remove this one.';
 
@@ -40,12 +41,13 @@ function judgeReply(step, data) {
   return data.revision === step.body.revision ? { reply } : unanswered;
 }
 
-function judgeError({ offline, status, code, message, details, retryAfterMs }) {
+function judgeError(step, { offline, status, code, message, details, retryAfterMs }) {
   if (offline) return { setback: { reason: status ? NOT_OUR_SERVER : NO_SIGNAL, offline, retryAfterMs } };
   if (status >= 500 || PASSING_STATUSES.includes(status))
     return { setback: { reason: message, retryAfterMs } };
   if (code === 'already_inspected') return { problem: { status, message, existing: details.existing } };
-  return { problem: { status, message } };
+  const isEarly = status === 404 && step.type === 'correction';
+  return { problem: { status, message: isEarly ? FAULT_NOT_THERE : message } };
 }
 
 export async function deliver(step, { api, photoFiles, signal }) {
@@ -55,7 +57,8 @@ export async function deliver(step, { api, photoFiles, signal }) {
   } catch {
     return { problem: { message: PHOTO_GONE } };
   }
-  return api
-    .request({ ...request(step, file), signal })
-    .then(({ data }) => judgeReply(step, data), judgeError);
+  return api.request({ ...request(step, file), signal }).then(
+    ({ data }) => judgeReply(step, data),
+    (error) => judgeError(step, error),
+  );
 }

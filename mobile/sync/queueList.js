@@ -1,4 +1,5 @@
 // The unsent work as the banner and its list show it.
+import { isStopUse } from '@eqi/core/faults';
 import { KIND_NAMES } from '@eqi/core/words';
 import { groupUnsent, isUnsent, stepOf } from '../database/records.js';
 import { isStopUseStep } from './order.js';
@@ -34,7 +35,7 @@ export function listQueue(records, sender) {
       site_id: main.site_id,
       machine_id: main.machine_id,
       title: `${main.machine.mgmt_no} · ${name}`,
-      stop_use: steps.some(isStopUseStep),
+      stop_use: steps.some((step) => isStopUseStep(step) || step.body.faults?.some(isStopUse)),
       queued_at: main.queued_at,
       photos_left: unsent.filter((step) => step.type === 'photo').length,
       ...progressOf(unsent, sender),

@@ -6,6 +6,7 @@ import { RECORD } from '../database/records.js';
 import { COPY } from '../database/siteCopies.js';
 import { createStore } from '../database/store.js';
 import { createActions } from './actions.js';
+import { withoutProblem } from './compose.js';
 import { createDraftBook } from './draftBook.js';
 import { findInspection } from './findInspection.js';
 import { createHeldReports } from './heldReports.js';
@@ -51,8 +52,8 @@ export async function openWorkspace({ storage, api, clock, photoFiles, tabs, ser
     account: loaded.account,
     copy: loaded.copy,
     onChange: listeners.tell,
-    onAccess: retryForbidden,
-    onStored: (copy) => prune(copy).catch(() => {}),
+    onAccess: () => retryWhere(({ problem }) => problem.status === 403).catch(() => {}),
+    onStored: (copy) => followDownload(copy).catch(() => {}),
   });
   const refresher = createRefresher({ clock, download: keeper.download });
   const sender = createSender({
@@ -100,16 +101,23 @@ export async function openWorkspace({ storage, api, clock, photoFiles, tabs, ser
     link,
   }));
 
-  // Photos go first, since the records say which of them were sent. The next refresh makes up for a failure.
-  async function prune(copy) {
-    await prunePhotos({ storage, clock, photoFiles, outbox });
-    await pruneRecords({ outbox, drafts, copy, member: keeper.account().member });
+  async function retryWhere(mayPassNow) {
+    const refused = outbox.steps().filter(({ step }) => step.problem && mayPassNow(step));
+    for (const { record, step } of refused) {
+      await outbox.updateSteps(record.id, (stored) =>
+        stored.stamp === step.stamp ? withoutProblem(stored) : stored,
+      );
+    }
+    if (refused.length > 0) sender.flush();
   }
 
-  // What was refused for want of a role or a site may pass now.
-  function retryForbidden() {
-    const forbidden = outbox.steps().filter(({ step }) => step.problem?.status === 403);
-    for (const id of new Set(forbidden.map(({ record }) => record.id))) actions.retry(id).catch(() => {});
+  // Photos are pruned before records, which say what was sent. The next refresh makes up for a failure.
+  async function followDownload(copy) {
+    const hasArrived = (id) =>
+      copy.snapshot.faults.some((fault) => fault.reports.some((report) => report.id === id));
+    await retryWhere(({ problem, body }) => problem.status === 404 && hasArrived(body.fault_id));
+    await prunePhotos({ storage, clock, photoFiles, outbox });
+    await pruneRecords({ outbox, drafts, copy, member: keeper.account().member });
   }
 
   async function hearOtherTab(key) {
