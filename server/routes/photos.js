@@ -14,15 +14,32 @@ const uploadSchema = z.object({
 
 const sizeQuery = z.object({ size: z.enum(['full', 'thumb']).default('full') });
 
+async function readForm(request) {
+  const entries = [];
+  try {
+    for await (const part of request.parts()) {
+      entries.push([part.fieldname, part.type === 'file' ? await part.toBuffer() : part.value]);
+    }
+  } catch (error) {
+    // The parser gives a malformed form no status, and it would pass for the server's own failure.
+    error.statusCode ??= 400;
+    throw error;
+  }
+  request.body = Object.fromEntries(entries);
+}
+
 export async function photoRoutes(app, context) {
   await app.register(multipart, {
-    attachFieldsToBody: 'keyValues',
     limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10, fieldSize: 1024 },
   });
 
   app.post(
     '/photos',
-    { config: { access: 'member' }, schema: { consumes: ['multipart/form-data'], body: uploadSchema } },
+    {
+      config: { access: 'member' },
+      preValidation: readForm,
+      schema: { consumes: ['multipart/form-data'], body: uploadSchema },
+    },
     ({ member, body }) => savePhoto(context, member, body),
   );
 

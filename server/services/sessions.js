@@ -5,7 +5,8 @@ import { deleteToken, insertToken, touchToken } from '../data/tokens.js';
 import { ApiError } from '../errors.js';
 import { fingerprint, newSecret } from './secrets.js';
 
-const TOKEN_LIFE_MS = 90 * DAY_MS;
+// 90 days from its last use, which can be a day later than the use that was noted.
+const TOKEN_LIFE_MS = 91 * DAY_MS;
 
 /** What every way of signing in answers. */
 export async function startSession({ db, clock }, member) {
@@ -26,7 +27,7 @@ export async function authenticate({ db, clock }, token) {
   const tokenHash = fingerprint(token);
   const { last_used_at, ...member } = (await findMemberByToken(db, tokenHash)) ?? {};
   const idleMs = clock.now() - Date.parse(last_used_at);
-  if (!member.active || idleMs > TOKEN_LIFE_MS) throw new ApiError('not_signed_in');
+  if (!member.active || idleMs >= TOKEN_LIFE_MS) throw new ApiError('not_signed_in');
   // Noting each use would add a commit to every request.
   if (idleMs > DAY_MS) await touchToken(db, tokenHash, timestamp(clock));
   return member;
