@@ -3,6 +3,6 @@ import { buildApps } from './lib/build.js';
 import { installPackages } from './lib/install.js';
 
 installPackages();
-if (['start', 'demo'].includes(process.argv[2])) await buildApps();
+if (process.argv[2] === 'start') await buildApps();
 // In this process, so that a signal reaches the server itself.
 await import('../server/cli.js');

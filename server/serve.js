@@ -29,9 +29,8 @@ export async function serve(config, clock) {
     throw explainListenError(error, config);
   }
   // With PORT=0 the port is known only now.
-  if (config.publicUrl === localUrl(config.host, 0)) {
-    config.publicUrl = localUrl(config.host, app.server.address().port);
-  }
+  const { port } = app.server.address();
+  if (config.publicUrl === localUrl(config.host, 0)) config.publicUrl = localUrl(config.host, port);
 
   async function stop() {
     // A connection that was busy at the signal would otherwise be kept alive after its reply.
@@ -43,7 +42,7 @@ export async function serve(config, clock) {
     await db.destroy();
   }
 
-  return { db, stop };
+  return { db, port, stop };
 }
 
 /** Resolves at the first Ctrl+C or SIGTERM. Repeats are ignored, since npm passes on a second copy. */
