@@ -36,7 +36,6 @@ function FaultDetail({ fault }) {
     Severity: <SeverityBadge value={fault.severity} />,
     Status: <FaultStatusBadge value={fault.status} />,
     Reported: timeOf(fault.reported_at, fault.site_id),
-    'Reported by': fault.reported_by_name,
   };
   const entries = faultHistory(fault).map((entry) => ({
     name: FAULT_EVENT_NAMES[entry.event],

@@ -78,7 +78,7 @@ export function FormsPage() {
                   <button
                     key={name}
                     type="button"
-                    className="btn btn-light btn-sm"
+                    className="btn btn-outline-secondary btn-sm"
                     onClick={() => change(days)}
                   >
                     {name}

@@ -10,7 +10,7 @@ import { useFilters } from '../hooks/useFilters.js';
 import { matchesSearch, useMachines } from '../hooks/useMachines.js';
 
 const FILTERS = [
-  { name: 'q', label: 'Search', type: 'search', placeholder: 'Number, name, type…' },
+  { name: 'q', label: 'Search', type: 'search', placeholder: 'Number or name' },
   { name: 'status', label: 'Status', options: MACHINE_STATUS_NAMES },
 ];
 

@@ -1,6 +1,6 @@
 .filters {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(100%, 10.25rem), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(100%, 10rem), 1fr));
   gap: 0.75rem;
 }
 

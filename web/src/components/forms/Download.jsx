@@ -31,7 +31,7 @@ export function Download({ request }) {
             <progress className="w-100" aria-label="Making the form" />
           </>
         )}
-        {download.isSuccess && <p className="mt-3 mb-0 text-success">Downloaded {download.data}</p>}
+        {download.isSuccess && <p className="small mt-3 mb-0 text-success">Downloaded {download.data}</p>}
       </div>
     </>
   );
