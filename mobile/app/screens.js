@@ -1,7 +1,15 @@
+import { ApprovalQueueScreen } from './ApprovalQueueScreen.js';
+import { BulkCheckScreen } from './BulkCheckScreen.js';
+import { BulkSheetsScreen } from './BulkSheetsScreen.js';
 import { ChecklistScreen } from './ChecklistScreen.js';
+import { FavoritesScreen } from './FavoritesScreen.js';
+import { FromHistoryScreen } from './FromHistoryScreen.js';
+import { HistoryScreen } from './HistoryScreen.js';
 import { HomeScreen } from './HomeScreen.js';
+import { InspectionDetailScreen } from './InspectionDetailScreen.js';
 import { MachinePickerScreen } from './MachinePickerScreen.js';
 import { QueueScreen } from './QueueScreen.js';
+import { ReadNfcScreen } from './ReadNfcScreen.js';
 import { ScanScreen } from './ScanScreen.js';
 import { SiteSelectScreen } from './SiteSelectScreen.js';
 
@@ -15,5 +23,14 @@ export const SCREENS = {
 
   Scan: { component: ScanScreen, action: 'inspect' },
   MachinePicker: { component: MachinePickerScreen, action: 'inspect' },
+  ReadNfc: { component: ReadNfcScreen, action: 'inspect' },
+  Favorites: { component: FavoritesScreen, action: 'inspect' },
+  FromHistory: { component: FromHistoryScreen, action: 'inspect' },
+  BulkCheck: { component: BulkCheckScreen, action: 'inspect' },
+  BulkSheets: { component: BulkSheetsScreen, action: 'inspect' },
   Checklist: { component: ChecklistScreen, action: 'inspect' },
+
+  History: { component: HistoryScreen },
+  InspectionDetail: { component: InspectionDetailScreen },
+  ApprovalQueue: { component: ApprovalQueueScreen, action: 'approve' },
 };

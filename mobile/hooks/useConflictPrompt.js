@@ -5,7 +5,15 @@ import { useWorkspace, useWorkspaceState } from '../context/WorkspaceContext.js'
 import { describeSaveFailure } from './useDraft.js';
 
 // Screens on which the worker is between jobs. Anywhere else the prompt waits.
-const INTERRUPTIBLE = new Set(['Home', 'Scan', 'ReadNfc', 'MachinePicker', 'Favorites', 'FromHistory']);
+const INTERRUPTIBLE = new Set([
+  'Home',
+  'Scan',
+  'ReadNfc',
+  'MachinePicker',
+  'Favorites',
+  'FromHistory',
+  'BulkCheck',
+]);
 
 /** Asks what should become of a queued inspection that another phone's got in ahead of. */
 export async function askAboutConflict(workspace, navigation, { id, site_id, existing }, signal) {

@@ -11,7 +11,7 @@ import { useWorkspace } from '../context/WorkspaceContext.js';
 const OTHER_KIND = { pre_use: 'monthly', monthly: 'pre_use' };
 
 /** The record that counts in the sheet's place, unless the sheet is that record or already a copy of it. */
-function findRival(view, sheet) {
+export function findRival(view, sheet) {
   const period = periodOfSheet(sheet, Date.now(), view.site.time_zone);
   const existing = view.countingFor(sheet.machine_id, sheet.kind, period);
   return existing?.id === sheet.id || existing?.id === sheet.supersedes?.id ? undefined : existing;

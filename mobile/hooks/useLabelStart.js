@@ -57,8 +57,8 @@ export function useLabelStart(method, { onOpen } = {}) {
   async function start(label) {
     latest.current = label;
     const qrCode = label.payload ? readLabelPayload(label.payload) : null;
-    // The hardware id stands in only for a missing text record.
-    const tagId = label.payload ? null : label.tagId;
+    // The hardware id stands in only for a missing code. A hire firm's tag may hold a text of its own.
+    const tagId = qrCode ? null : label.tagId;
     if (!qrCode && !tagId) return refuse(NOT_OURS);
 
     const find = () => workspace.getState().view?.findByLabel({ qrCode, tagId });
@@ -68,7 +68,7 @@ export function useLabelStart(method, { onOpen } = {}) {
       const wasRefreshed = await workspace.refresh();
       if (latest.current !== label || !navigation.isFocused()) return;
       found = find();
-      if (!found) return refuse(unknownMachine(wasRefreshed));
+      if (!found) return refuse(label.payload && !qrCode ? NOT_OURS : unknownMachine(wasRefreshed));
     }
 
     const { machine, siteId } = found;

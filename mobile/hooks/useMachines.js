@@ -1,5 +1,5 @@
 import { dayOf } from '@eqi/core/periods';
-import { searchable } from '@eqi/core/text';
+import { naturalSortKey, searchable, sortedBy } from '@eqi/core/text';
 import { useMemo } from 'react';
 import { useSiteView } from '../context/WorkspaceContext.js';
 import { useNow } from './useNow.js';
@@ -49,4 +49,15 @@ export function useMachineSearch(machines, query) {
       .sort((a, b) => rank(b) - rank(a))
       .map(({ machine }) => machine);
   }, [machines, index, query]);
+}
+
+/** The types among these machines, as a Select's options in alphabetical order. */
+export function useTypeOptions(machines) {
+  return useMemo(() => {
+    const types = new Map(machines.map((machine) => [machine.type_id, machine.type_name]));
+    return sortedBy([...types], ([, name]) => naturalSortKey(name)).map(([value, label]) => ({
+      value,
+      label,
+    }));
+  }, [machines]);
 }

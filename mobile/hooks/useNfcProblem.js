@@ -4,8 +4,8 @@ import { nfcState, watchNfcSwitch } from '../device/nfc';
 
 const PROBLEMS = {
   ready: null,
-  off: 'Turn on NFC in the phone’s settings',
-  unsupported: 'NFC is not available on this device',
+  off: 'NFC is off: turn it on in Settings',
+  unsupported: 'No NFC on this device',
 };
 
 /** Why no tag can be read: null when one can, and undefined until the phone has said. */

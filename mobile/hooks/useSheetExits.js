@@ -32,7 +32,7 @@ export async function settleStopUse(actions) {
   return choice === 'send' ? actions.sendAhead(held) : choice === 'leave';
 }
 
-const confirmLosingAnswers = () =>
+export const confirmLosingAnswers = () =>
   confirm({
     title: 'These answers are not saved',
     message: 'The phone could not store them, so they are lost if the app closes.',

@@ -19,20 +19,24 @@ function useOpenFaultsByItem(sheet) {
   }, [view, id, machine_id, filed_reports]);
 }
 
-/** The rows of a sheet, from `useSheet`. A tap redraws only its own row. */
-export function SheetItems({ sheet, flagged, actions, onPlaced }) {
+/** The rows of a sheet, from `useSheet`. A tap redraws only its own row. `shows(item, openFaults)` picks some. */
+export function SheetItems({ sheet, flagged, actions, shows, onPlaced }) {
   const faultsByItem = useOpenFaultsByItem(sheet);
-  return sheet.items.map((item, index) => (
-    <ChecklistItem
-      key={item.id}
-      number={index + 1}
-      item={item}
-      answer={answerOf(sheet, item)}
-      report={reportOf(sheet, item)}
-      openFaults={faultsByItem.get(item.id) ?? NO_FAULTS}
-      flagged={flagged.has(item.id)}
-      actions={actions}
-      onPlaced={onPlaced}
-    />
-  ));
+  return sheet.items.map((item, index) => {
+    const openFaults = faultsByItem.get(item.id) ?? NO_FAULTS;
+    if (shows && !shows(item, openFaults)) return null;
+    return (
+      <ChecklistItem
+        key={item.id}
+        number={index + 1}
+        item={item}
+        answer={answerOf(sheet, item)}
+        report={reportOf(sheet, item)}
+        openFaults={openFaults}
+        flagged={flagged.has(item.id)}
+        actions={actions}
+        onPlaced={onPlaced}
+      />
+    );
+  });
 }

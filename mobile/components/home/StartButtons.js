@@ -1,19 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useNfcProblem } from '../../hooks/useNfcProblem.js';
 import { colors, layout, radius, space, surfaces } from '../../styles/theme.js';
 import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
 
 /** `unavailable` disables the tile and says why. */
-function StartTile({ label, icon, screen, unavailable }) {
+function StartTile({ label, icon, screen, unavailable, style }) {
   const navigation = useNavigation();
   return (
     <Touchable
       label={unavailable ? `${label}. ${unavailable}` : label}
       disabled={Boolean(unavailable)}
       onPress={() => navigation.navigate(screen)}
-      style={[styles.tile, unavailable && styles.unavailable]}
+      style={[styles.tile, unavailable && styles.unavailable, style]}
     >
       <Icon name={icon} size={26} color={unavailable ? colors.muted : colors.primary} />
       <Text variant="caption" color={unavailable ? colors.muted : undefined} style={layout.centredText}>
@@ -30,6 +31,7 @@ function StartTile({ label, icon, screen, unavailable }) {
 
 export function StartButtons() {
   const navigation = useNavigation();
+  const nfcProblem = useNfcProblem();
   return (
     <>
       <Touchable label="Scan QR" onPress={() => navigation.navigate('Scan')} style={styles.scan}>
@@ -40,6 +42,18 @@ export function StartButtons() {
       </Touchable>
       <View style={styles.tiles}>
         <StartTile label="Pick machine" icon="list" screen="MachinePicker" />
+        <StartTile label="Favourites" icon="star" screen="Favorites" />
+        <StartTile label="From history" icon="time" screen="FromHistory" />
+      </View>
+      <View style={styles.tiles}>
+        <StartTile label="Bulk check" icon="checkmark-done" screen="BulkCheck" style={styles.half} />
+        <StartTile
+          label="Read NFC"
+          icon="radio-outline"
+          screen="ReadNfc"
+          unavailable={nfcProblem}
+          style={styles.half}
+        />
       </View>
     </>
   );
@@ -56,5 +70,6 @@ const styles = StyleSheet.create({
   },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   tile: { ...surfaces.card, flexGrow: 1, alignItems: 'center', gap: space.xs, paddingHorizontal: space.sm },
+  half: { flexBasis: '40%' },
   unavailable: { backgroundColor: colors.sunken },
 });

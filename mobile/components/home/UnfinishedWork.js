@@ -2,7 +2,7 @@ import { isStopUse } from '@eqi/core/faults';
 import { formatPeriod } from '@eqi/core/periods';
 import { can } from '@eqi/core/permissions';
 import { countAnswered, periodOfSheet } from '@eqi/core/sheet';
-import { KIND_NAMES } from '@eqi/core/words';
+import { counted, KIND_NAMES } from '@eqi/core/words';
 import { useNavigation } from '@react-navigation/native';
 import { useMember, useSiteView, useWorkspaceState } from '../../context/WorkspaceContext.js';
 import { Badge } from '../ui/Badge.js';
@@ -24,12 +24,33 @@ const ROW_FOR_DRAFT = {
   }),
 };
 
+const HeldReportBadge = () => <Badge tone="stop" label="Stop-use report not sent" />;
+
+/** The sheets of one bulk check share a row. */
+function BulkRow({ sheets, timeZone }) {
+  const navigation = useNavigation();
+  const [{ bulk_id: bulkId, machine }] = sheets;
+  const [day] = sheets.map((sheet) => periodOfSheet(sheet, Date.now(), timeZone)).sort();
+  return (
+    <ListRow
+      icon="create"
+      title="Finish the bulk check"
+      subtitle={[machine.type_name, formatPeriod(day), counted(sheets.length, 'machine')].join(' · ')}
+      onPress={() => navigation.navigate('BulkSheets', { bulkId })}
+    >
+      {sheets.some((sheet) => sheet.reports.some(isStopUse)) && <HeldReportBadge />}
+    </ListRow>
+  );
+}
+
 /** Drafts to finish, and inspections that an approver returned. */
 export function UnfinishedWork() {
   const navigation = useNavigation();
   const { site, returned } = useSiteView();
   const member = useMember();
   const drafts = useWorkspaceState((state) => state.drafts).filter((draft) => draft.site_id === site.id);
+  const bulkIds = new Set(drafts.flatMap((draft) => draft.bulk_id ?? []));
+  const singles = drafts.filter((draft) => !draft.bulk_id);
   const toEdit = returned.filter(
     ({ id }) => can(member, 'inspect') && !drafts.some((draft) => draft.id === id),
   );
@@ -45,7 +66,10 @@ export function UnfinishedWork() {
           onPress={() => navigation.navigate('Checklist', { returnedId: id })}
         />
       ))}
-      {drafts.map((draft) => {
+      {[...bulkIds].map((id) => (
+        <BulkRow key={id} sheets={drafts.filter((draft) => draft.bulk_id === id)} timeZone={site.time_zone} />
+      ))}
+      {singles.map((draft) => {
         const { screen, ...row } = ROW_FOR_DRAFT[draft.type](draft, site.time_zone);
         return (
           <ListRow
@@ -54,7 +78,7 @@ export function UnfinishedWork() {
             {...row}
             onPress={() => navigation.navigate(screen, { draftId: draft.id })}
           >
-            {draft.reports.some(isStopUse) && <Badge tone="stop" label="Stop-use report not sent" />}
+            {draft.reports.some(isStopUse) && <HeldReportBadge />}
           </ListRow>
         );
       })}

@@ -6,9 +6,14 @@ import { ListRow } from '../ui/List.js';
 
 export const machineTitle = ({ mgmt_no, name }) => `${mgmt_no} · ${name}`;
 
-function checkBadge(view, machine, today) {
+function checkBadge(view, machine, kind, today) {
   if (machine.status === 'retired') return { icon: 'archive', label: 'Retired' };
-  const check = view.countingFor(machine.id, 'pre_use', today);
+  if (kind === 'monthly') {
+    return view.countingFor(machine.id, kind, today.slice(0, 7))
+      ? { tone: 'info', icon: 'checkmark', label: 'Monthly done' }
+      : { label: 'Monthly due' };
+  }
+  const check = view.countingFor(machine.id, kind, today);
   return check
     ? {
         tone: 'info',
@@ -18,13 +23,13 @@ function checkBadge(view, machine, today) {
     : { label: 'Not checked today' };
 }
 
-/** A machine with any warning, the reason for it, and whether it has been checked `today`. */
-export function MachineRow({ machine, today, ...props }) {
+/** A machine with any warning, the reason for it, and whether it has been checked `today`, or that month for that `kind`. */
+export function MachineRow({ machine, today, kind = 'pre_use', ...props }) {
   const view = useSiteView();
   const warning = warningFor(view.faultsOf(machine.id));
   const badges = [
     warning && { tone: warning.tone, label: `${warning.title}: ${warning.fault.item_text}` },
-    checkBadge(view, machine, today),
+    checkBadge(view, machine, kind, today),
   ].filter(Boolean);
   return (
     <ListRow

@@ -30,7 +30,16 @@ export function List({ header, empty, ...props }) {
  * A card that leads somewhere. `children` (badges, say) go under the subtitle, and `description` speaks
  * them. `trailing` is a control of its own in place of the chevron.
  */
-export function ListRow({ icon, title, subtitle, description, trailing, children, ...props }) {
+export function ListRow({
+  icon,
+  title,
+  subtitle,
+  description,
+  chevron = 'chevron-forward',
+  trailing,
+  children,
+  ...props
+}) {
   return (
     <View style={styles.card}>
       <Touchable
@@ -44,7 +53,7 @@ export function ListRow({ icon, title, subtitle, description, trailing, children
           {subtitle ? <Text variant="hint">{subtitle}</Text> : null}
           {children ? <View style={layout.wrap}>{children}</View> : null}
         </View>
-        {trailing === undefined && <Icon name="chevron-forward" color={colors.muted} />}
+        {trailing === undefined && <Icon name={chevron} color={colors.muted} />}
       </Touchable>
       {trailing}
     </View>
