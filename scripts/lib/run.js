@@ -7,7 +7,7 @@ import { fileURLToPath } from 'node:url';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
-export const fromRoot = (...parts) => path.join(ROOT, ...parts);
+export const fromRoot = (...parts) => path.resolve(ROOT, ...parts);
 
 /** Runs a script with this Node, showing its output. If it fails, so does this process. */
 export function runNode(args, { cwd = '.', env } = {}) {
