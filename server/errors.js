@@ -11,6 +11,8 @@ export const ERRORS = {
   own_inspection: [403, "You can't approve your own inspection."],
   not_author: [403, 'Only the person who made this record can change it.'],
   link_not_valid: [403, 'This link has been used or has expired. Ask for a new one.'],
+  sso_failed: [403, 'Single sign-on did not finish. Try again.'],
+  sso_refused: [403, 'That account cannot sign in here. Ask your administrator.'],
   not_found: [404, 'That was not found.'],
   edit_conflict: [409, 'The server holds a different version of this record.'],
   read_only: [409, 'This inspection can no longer be changed. Make a correction copy instead.'],
@@ -21,9 +23,14 @@ export const ERRORS = {
   duplicate_nfc_tag_id: [409, 'Another machine has that NFC tag id.'],
   email_taken: [409, 'That email already has an account in another organisation.'],
   last_admin: [409, 'The organisation needs an administrator. Give that role to someone else first.'],
+  sso_off: [409, 'Single sign-on is not set up on this server.'],
   too_large: [413, 'That is too large to send.'],
   too_fast: [429, 'Too many tries. Wait a while, then try again.'],
   server_error: [500, 'The server could not finish that. Try again shortly.'],
+  sso_unreachable: [
+    502,
+    'The single sign-on provider could not be reached. Try again, or use your password.',
+  ],
 };
 
 export class ApiError extends Error {

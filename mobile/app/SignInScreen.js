@@ -3,10 +3,12 @@ import { counted } from '@eqi/core/words';
 import { zodResolver } from '@hookform/resolvers/zod';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { createClient } from '../api/client.js';
 import { serverAddress } from '../api/serverAddress.js';
 import { BoundField } from '../components/Form/TextField.js';
+import { SingleSignOn } from '../components/SingleSignOn.js';
 import { Button } from '../components/ui/Button.js';
 import { Card } from '../components/ui/Card.js';
 import { ErrorNotice, Notice } from '../components/ui/Notice.js';
@@ -37,7 +39,7 @@ function UnsentWork() {
 
 export function SignInScreen() {
   const { account, ended, begin } = useSession();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, getValues, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: {
       server: ownServer ?? account?.server ?? '',
@@ -45,6 +47,9 @@ export function SignInScreen() {
       password: '',
     },
   });
+  // Only once it is typed in full, so that no half-typed host is asked what it offers.
+  const readServer = () => serverAddress.safeParse(getValues('server')).data;
+  const [typedServer, setTypedServer] = useState(readServer);
   const signIn = useMutation({
     async mutationFn({ server, ...credentials }) {
       const { data } = await createClient({ server }).post('/auth/login', credentials);
@@ -68,6 +73,9 @@ export function SignInScreen() {
             hint="It is on the page that your invitation opened."
             placeholder="inspections.example.com"
             inputMode="url"
+            enterKeyHint="next"
+            onSubmitEditing={() => setFocus('email')}
+            onBlur={() => setTypedServer(readServer())}
             {...AS_TYPED}
           />
         )}
@@ -101,6 +109,7 @@ export function SignInScreen() {
           <ErrorNotice error={signIn.error} />
         )}
         <Button label="Sign in" busy={signIn.isPending} onPress={submit} />
+        {typedServer ? <SingleSignOn key={typedServer} server={typedServer} /> : null}
       </Card>
       <Text variant="hint" style={layout.centredText}>
         New here, or forgot your password? Ask your administrator for a link.

@@ -16,6 +16,8 @@ export const findInvitation = (db, codeHash, now) =>
 export const listInvitations = (db, orgId, now) =>
   all(unexpired(db, now).where('org_id', '=', orgId).orderBy('email'));
 
+export const listInvitationsTo = (db, email, now) => all(unexpired(db, now).where('email', '=', email));
+
 export const insertInvitation = (db, invitation) =>
   db.insertInto('invitations').values(toRow(invitation)).execute();
 

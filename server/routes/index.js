@@ -11,12 +11,14 @@ import { inspectionRoutes } from './inspections.js';
 import { machineRoutes } from './machines.js';
 import { memberRoutes } from './members.js';
 import { photoRoutes } from './photos.js';
+import { singleSignOnRoutes } from './singleSignOn.js';
 import { siteRoutes } from './sites.js';
 import { snapshotRoutes } from './snapshot.js';
 
 // Each is a Fastify plugin whose options are the context: {db, config, clock}.
 const ROUTES = [
   accountRoutes,
+  singleSignOnRoutes,
   memberRoutes,
   siteRoutes,
   equipmentTypeRoutes,

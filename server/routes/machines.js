@@ -4,7 +4,7 @@ import { machineItemsSchema, machineSchema } from '@eqi/core/schemas/machines';
 import { KIND_NAMES } from '@eqi/core/words';
 import { z } from 'zod';
 import { addFavorite, removeFavorite } from '../data/favorites.js';
-import { listMachines } from '../data/machines.js';
+import { listMachines, updateMachine } from '../data/machines.js';
 import { readItems, saveItems } from '../services/checklists.js';
 import { saveMachine, setRetired } from '../services/machines.js';
 import { idParams } from './access.js';
@@ -31,6 +31,11 @@ export async function machineRoutes(app, context) {
   app.post('/machines/:id/retire', forAdmins, ({ target }) => setRetired(context, target.id, true));
 
   app.post('/machines/:id/restore', forAdmins, ({ target }) => setRetired(context, target.id, false));
+
+  app.delete('/machines/:id/photo', forAdmins, async ({ target }) => {
+    await updateMachine(db, target.id, { photo_id: null });
+    return { ...target, photo_id: null };
+  });
 
   app.get('/machines/:id/checklist', { ...forMembers, schema: kindQuery }, ({ target, query }) =>
     readItems(db, target, query.kind, resolveChecklist),

@@ -1,8 +1,9 @@
 import { acceptInvitationSchema, invitationSchema, memberSchema } from '@eqi/core/schemas/accounts';
 import { timestamp } from '../clock.js';
-import { listInvitations } from '../data/invitations.js';
+import { deleteInvitationOf, listInvitations } from '../data/invitations.js';
 import { listMembers } from '../data/members.js';
 import { acceptInvitation, invite, lookUpInvitation } from '../services/invitations.js';
+import { mailInvitation } from '../services/mail.js';
 import { changeMember } from '../services/members.js';
 import { idParams } from './access.js';
 
@@ -18,8 +19,18 @@ export async function memberRoutes(app, context) {
 
   app.get('/invitations', { config }, ({ member }) => listInvitations(db, member.org_id, timestamp(clock)));
 
-  app.post('/invitations', { config, schema: { body: invitationSchema } }, ({ member, body }) =>
-    invite(context, member, body),
+  app.post('/invitations', { config, schema: { body: invitationSchema } }, async ({ member, body, log }) => {
+    const invitation = await invite(context, member, body);
+    return { ...invitation, mail: await mailInvitation({ ...context, log }, member, invitation) };
+  });
+
+  app.post(
+    '/invitations/withdraw',
+    { config, schema: { body: invitationSchema.pick({ email: true }) } },
+    async ({ member, body }) => {
+      await deleteInvitationOf(db, { org_id: member.org_id, email: body.email });
+      return body;
+    },
   );
 
   app.post(

@@ -50,7 +50,7 @@ export async function lookUpInvitation(context, code) {
 }
 
 /** Uses up an invitation, under its organisation's lock. An existing member's sign-ins end. */
-async function admit(trx, invitation, profile) {
+export async function admit(trx, invitation, profile) {
   const { org_id, email, roles, site_ids } = invitation;
   const existing = await findInvitedMember(trx, invitation);
   const fields = { ...profile, roles, site_ids, active: true };
