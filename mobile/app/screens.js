@@ -7,11 +7,19 @@ import { FromHistoryScreen } from './FromHistoryScreen.js';
 import { HistoryScreen } from './HistoryScreen.js';
 import { HomeScreen } from './HomeScreen.js';
 import { InspectionDetailScreen } from './InspectionDetailScreen.js';
+import { InviteScreen } from './InviteScreen.js';
+import { ItemEditorScreen } from './ItemEditorScreen.js';
+import { MachineEditorScreen } from './MachineEditorScreen.js';
 import { MachinePickerScreen } from './MachinePickerScreen.js';
+import { MachinesScreen } from './MachinesScreen.js';
+import { MemberEditorScreen } from './MemberEditorScreen.js';
+import { MembersScreen } from './MembersScreen.js';
 import { QueueScreen } from './QueueScreen.js';
 import { ReadNfcScreen } from './ReadNfcScreen.js';
 import { ScanScreen } from './ScanScreen.js';
+import { SiteEditorScreen } from './SiteEditorScreen.js';
 import { SiteSelectScreen } from './SiteSelectScreen.js';
+import { SitesScreen } from './SitesScreen.js';
 
 // Params go into the browser build's address, so they are ids and other short strings.
 // A screen is drawn only once the site is on the phone, unless it says `needsNoSite`.
@@ -33,4 +41,12 @@ export const SCREENS = {
   History: { component: HistoryScreen },
   InspectionDetail: { component: InspectionDetailScreen },
   ApprovalQueue: { component: ApprovalQueueScreen, action: 'approve' },
+  Machines: { component: MachinesScreen, action: 'administer' },
+  MachineEditor: { component: MachineEditorScreen, action: 'administer' },
+  ItemEditor: { component: ItemEditorScreen, action: 'administer' },
+  Members: { component: MembersScreen, action: 'administer' },
+  MemberEditor: { component: MemberEditorScreen, action: 'administer' },
+  Invite: { component: InviteScreen, action: 'administer' },
+  Sites: { component: SitesScreen, action: 'administer' },
+  SiteEditor: { component: SiteEditorScreen, action: 'administer' },
 };

@@ -1,7 +1,7 @@
 // One attempt at one step. It ends as `{reply}`, as `{problem}` when only the worker can move it on,
 // or as `{setback}` when a later attempt may do.
+import { photoUpload } from '../api/photoUpload.js';
 
-const PHOTO_TIMEOUT_MS = 180_000;
 const PASSING_STATUSES = [401, 408, 425, 429];
 
 const NO_SIGNAL = 'No signal. It is saved on this phone, and will be sent when there is signal.';
@@ -21,12 +21,8 @@ function request({ type, id, body }, file) {
       return { method: 'post', url: `/faults/${body.fault_id}/corrections`, data: body };
     case 'favorite':
       return { method: body.starred ? 'put' : 'delete', url: `/favorites/${id}`, data: {} };
-    case 'photo': {
-      const data = new FormData();
-      for (const [name, value] of Object.entries({ id, ...body, file })) data.append(name, value);
-      const headers = { 'Content-Type': 'multipart/form-data' };
-      return { method: 'post', url: '/photos', data, headers, timeout: PHOTO_TIMEOUT_MS };
-    }
+    case 'photo':
+      return photoUpload({ id, ...body, file });
   }
 }
 

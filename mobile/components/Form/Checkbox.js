@@ -3,17 +3,23 @@ import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
 
-export function Checkbox({ label, checked, onChange }) {
+const ICONS = {
+  checkbox: { on: 'checkbox', off: 'square-outline' },
+  radio: { on: 'radio-button-on', off: 'radio-button-off' },
+};
+
+/** With `role="radio"` it is one row in a list from which only one can be chosen. */
+export function Checkbox({ label, role = 'checkbox', checked, onChange }) {
   return (
     <Touchable
-      role="checkbox"
+      role={role}
       label={label}
       aria-checked={checked}
       onPress={() => onChange(!checked)}
       style={layout.row}
     >
       <Icon
-        name={checked ? 'checkbox' : 'square-outline'}
+        name={ICONS[role][checked ? 'on' : 'off']}
         size={28}
         color={checked ? colors.primary : colors.muted}
       />

@@ -1,0 +1,73 @@
+import { KIND_NAMES } from '@eqi/core/words';
+import { useState } from 'react';
+import { useAnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+import { EditorGate, NothingToEdit } from '../components/admin/EditorGate.js';
+import { ItemCard } from '../components/admin/ItemCard.js';
+import { SaveBar } from '../components/admin/SaveBar.js';
+import { Toggle } from '../components/Form/ChoiceGroup.js';
+import { machineTitle } from '../components/machines/MachineRow.js';
+import { Button } from '../components/ui/Button.js';
+import { Card } from '../components/ui/Card.js';
+import { Screen } from '../components/ui/Screen.js';
+import { Text } from '../components/ui/Text.js';
+import { useSiteView } from '../context/WorkspaceContext.js';
+import { useServerData } from '../hooks/useAdministration.js';
+import { useItemEditor } from '../hooks/useItemEditor.js';
+import { confirmDiscard } from '../hooks/useLeaveGuard.js';
+import { space } from '../styles/theme.js';
+
+const TITLE = 'Checklist items';
+
+function ItemList({ machine, kind, items, onKindChange }) {
+  const editor = useItemEditor({ machineId: machine.id, kind, items });
+  const { form, fields, openId, actions, isDirty } = editor;
+  const scrollRef = useAnimatedRef();
+  const changeKind = async (other) => (!isDirty || (await confirmDiscard())) && onKindChange(other);
+
+  return (
+    <Screen title={TITLE} scrollRef={scrollRef} footer={<SaveBar editor={editor} />}>
+      <Card heading={machineTitle(machine)}>
+        <Text variant="hint">
+          Changes are for this machine only, and leave past records as they are. To reorder, use the arrows,
+          or hold ≡ and drag.
+        </Text>
+        <Toggle label="Checklist" names={KIND_NAMES} value={kind} onChange={changeKind} />
+      </Card>
+      <Sortable.Grid
+        data={fields}
+        keyExtractor={(item) => item.id}
+        rowGap={space.sm}
+        customHandle
+        sortEnabled={openId === null}
+        overDrag="vertical"
+        activeItemScale={1}
+        scrollableRef={scrollRef}
+        onDragEnd={({ fromIndex, toIndex }) => actions.move(fromIndex, toIndex)}
+        renderItem={({ item: { id } }) => (
+          <ItemCard control={form.control} id={id} isOpen={id === openId} actions={actions} />
+        )}
+      />
+      <Button label="Add item" icon="add" variant="outline" onPress={actions.add} />
+    </Screen>
+  );
+}
+
+function MachineItems({ machine }) {
+  const [kind, setKind] = useState('pre_use');
+  const query = useServerData(`/machines/${machine.id}/items?kind=${kind}`);
+  return (
+    <EditorGate title={TITLE} queries={[query]}>
+      {(items) => <ItemList key={kind} machine={machine} kind={kind} items={items} onKindChange={setKind} />}
+    </EditorGate>
+  );
+}
+
+export function ItemEditorScreen({ route }) {
+  const machine = useSiteView().machineById(route.params?.machineId);
+  return machine ? (
+    <MachineItems machine={machine} />
+  ) : (
+    <NothingToEdit title={TITLE} message="The machine may have moved to another site." />
+  );
+}

@@ -1,0 +1,84 @@
+import { parseReading } from '@eqi/core/readings';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import Sortable from 'react-native-sortables';
+import { colors, layout, size, space } from '../../styles/theme.js';
+import { confirm } from '../Modal/questions.js';
+import { Button, IconButton } from '../ui/Button.js';
+import { Card } from '../ui/Card.js';
+import { Icon } from '../ui/Icon.js';
+import { ItemFields } from './ItemFields.js';
+import { ItemSummary } from './ItemSummary.js';
+
+function OpenItem({ control, item, index, actions }) {
+  async function remove() {
+    const question = { title: 'Remove this item?', message: item.text, label: 'Remove', variant: 'danger' };
+    if (item.text + item.hint === '' || (await confirm(question))) actions.remove(item.id);
+  }
+  return (
+    <Card style={styles.open}>
+      <ItemFields control={control} index={index} />
+      <Button label="Done" variant="outline" onPress={() => actions.open(null)} />
+      {!item.built_in && <Button label="Remove item" variant="quiet" icon="trash-outline" onPress={remove} />}
+    </Card>
+  );
+}
+
+function MoveButton({ canMove, ...props }) {
+  return <IconButton disabled={!canMove} color={canMove ? undefined : colors.line} {...props} />;
+}
+
+/** One item in the Item Editor: its summary and buttons, or its fields while it is open. */
+export function ItemCard({ control, id, isOpen, actions }) {
+  const items = useWatch({ control, name: 'items' });
+  const index = items.findIndex((item) => item.id === id);
+  // The list lets go of a removed item a moment after the form does.
+  if (index === -1) return null;
+  const item = items[index];
+  if (isOpen) return <OpenItem control={control} item={item} index={index} actions={actions} />;
+
+  const { text, hidden } = item;
+  const number = items.slice(0, index + 1).filter((other) => !other.hidden).length;
+  const limits = {
+    min: parseReading(item.min).value,
+    max: parseReading(item.max).value,
+    unit: item.unit.trim() || null,
+  };
+  return (
+    <Card style={styles.closed}>
+      <ItemSummary number={number} item={{ ...item, ...limits }} />
+      <View style={styles.buttons}>
+        <IconButton icon="create-outline" label={`Edit ${text}`} onPress={() => actions.open(id)} />
+        <IconButton
+          icon={hidden ? 'eye-outline' : 'eye-off-outline'}
+          label={`${hidden ? 'Show' : 'Hide'} ${text}`}
+          onPress={() => actions.setHidden(id, !hidden)}
+        />
+        <MoveButton
+          icon="arrow-up"
+          label={`Move ${text} up`}
+          canMove={index > 0}
+          onPress={() => actions.move(index, index - 1)}
+        />
+        <MoveButton
+          icon="arrow-down"
+          label={`Move ${text} down`}
+          canMove={index < items.length - 1}
+          onPress={() => actions.move(index, index + 1)}
+        />
+        <Sortable.Handle>
+          <View testID="drag-handle" style={styles.handle}>
+            <Icon name="reorder-three" size={30} color={colors.muted} />
+          </View>
+        </Sortable.Handle>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  open: { borderWidth: 2, borderColor: colors.primary },
+  closed: { paddingBottom: space.xs, gap: space.xs },
+  buttons: { ...layout.row, gap: 0, justifyContent: 'space-between' },
+  handle: { width: size.touch, height: size.touch, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,94 @@
+import { MAX_CHECKLIST_ITEMS } from '@eqi/core/limits';
+import { parseReading } from '@eqi/core/readings';
+import { machineItemsSchema } from '@eqi/core/schemas/machines';
+import { useState } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { z } from 'zod';
+import { tell } from '../components/Modal/questions.js';
+import { newId } from '../device/ids';
+import { useEditor } from './useAdministration.js';
+
+const BLANK = { text: '', hint: '', answer: 'okng', critical: false, hidden: false, built_in: false };
+
+const asTyped = (item) => ({
+  ...item,
+  unit: item.unit ?? '',
+  min: String(item.min ?? ''),
+  max: String(item.max ?? ''),
+});
+
+function readLimits(item, context) {
+  const read = (name) => {
+    const { value = null, error } = parseReading(item[name]);
+    if (error && item.answer === 'number') context.addIssue({ code: 'custom', path: [name], message: error });
+    return value;
+  };
+  return { ...item, min: read('min'), max: read('max') };
+}
+
+const formSchema = z.looseObject({ items: z.array(z.any().transform(readLimits)) }).pipe(machineItemsSchema);
+
+const fieldsOf = (index) => ['text', 'hint', 'unit', 'min', 'max'].map((name) => `items.${index}.${name}`);
+
+/** One checklist of one machine. One item is open at a time, and it must be right before anything else is done. */
+export function useItemEditor({ machineId, kind, items }) {
+  const [openId, setOpenId] = useState(null);
+  const editor = useEditor({
+    schema: formSchema,
+    defaultValues: { kind, items: items.map(asTyped) },
+    send(api, values) {
+      setOpenId(null);
+      return api.put(`/machines/${machineId}/items`, values);
+    },
+  });
+  const { control, getValues, setValue, trigger } = editor.form;
+  const { fields, append, move, remove } = useFieldArray({ control, name: 'items', keyName: 'key' });
+
+  const indexOf = (id) => getValues('items').findIndex((item) => item.id === id);
+
+  const afterClosing =
+    (action) =>
+    async (...args) => {
+      if (openId && !(await trigger(fieldsOf(indexOf(openId)), { shouldFocus: true }))) return;
+      setOpenId(null);
+      action(...args);
+    };
+
+  function keepsOneVisible(id) {
+    const hasOther = getValues('items').some((item) => item.id !== id && !item.hidden);
+    if (!hasOther)
+      tell({ title: 'A checklist needs at least one visible item', message: 'Add or show another first.' });
+    return hasOther;
+  }
+
+  function add() {
+    if (fields.length >= MAX_CHECKLIST_ITEMS) {
+      return tell({ title: `A checklist holds at most ${MAX_CHECKLIST_ITEMS} items` });
+    }
+    const id = newId();
+    append(asTyped({ ...BLANK, id }), { shouldFocus: false });
+    setOpenId(id);
+  }
+
+  function setHidden(id, hidden) {
+    if (!hidden || keepsOneVisible(id))
+      setValue(`items.${indexOf(id)}.hidden`, hidden, { shouldDirty: true });
+  }
+
+  return {
+    ...editor,
+    fields,
+    openId,
+    actions: {
+      open: afterClosing(setOpenId),
+      add: afterClosing(add),
+      move: afterClosing(move),
+      setHidden: afterClosing(setHidden),
+      remove(id) {
+        if (!keepsOneVisible(id)) return;
+        setOpenId(null);
+        remove(indexOf(id));
+      },
+    },
+  };
+}
