@@ -7,7 +7,7 @@
 //   filed_reports  those queued from this sheet, which travel again with it
 //
 // `stamp` is `{id, now}`: a fresh id and the time, for a change that may open a report.
-import { leadingReport } from './faults.js';
+import { isStopUse, leadingReport } from './faults.js';
 import { MAX_COMMENT_CHARACTERS } from './limits.js';
 import { periodOf } from './periods.js';
 import { isWithinLimits, parseReading } from './readings.js';
@@ -108,12 +108,30 @@ export function startReport(item, { id, now }) {
   };
 }
 
+// A fault that was reported by photo alone has no comment to start from.
+const commentToRepeat = (fault) => leadingReport(fault).comment || 'Seen again.';
+
 /** What turns a report into a repeat of `fault`, starting from its severity and comment. */
 export const repeatOf = (fault) => ({
   repeats_id: fault.id,
   severity: fault.severity,
-  comment: leadingReport(fault).comment,
+  comment: commentToRepeat(fault),
 });
+
+/**
+ * The changes that make a report a repeat of `fault`, or with no `fault` a new one. `previous` is the
+ * fault that it repeated until now. What its author wrote stays, and so does a stop use that they described.
+ */
+export function relateReport(report, fault, previous) {
+  const comment = previous && report.comment === commentToRepeat(previous) ? '' : report.comment;
+  if (!fault) return { repeats_id: null, is_new: true, comment };
+  return {
+    ...repeatOf(fault),
+    is_new: false,
+    ...(comment.trim() !== '' && { comment }),
+    ...(hasDetails({ ...report, comment }) && isStopUse(report) && { severity: 'stop_use' }),
+  };
+}
 
 function withAnswer(sheet, item, changes, stamp) {
   const answer = { ...answerOf(sheet, item), ...changes };
@@ -181,14 +199,16 @@ export const markFiled = (sheet, report) => ({
   ...sheet,
   reports: sheet.reports.filter((other) => other.id !== report.id),
   filed: { ...sheet.filed, [report.item_id]: report.id },
-  filed_reports: [...sheet.filed_reports, report],
+  filed_reports: [...sheet.filed_reports.filter((other) => other.id !== report.id), report],
 });
 
-/** What a report lacks, as `{field, message}`, or null. */
-export function findReportProblem(report) {
-  const issue = reportSchema.safeParse(report).error?.issues[0];
+/** What a record lacks by its schema, as `{field, message}`, or null. */
+export function findProblem(schema, record) {
+  const issue = schema.safeParse(record).error?.issues[0];
   return issue ? { field: issue.path[0], message: issue.message } : null;
 }
+
+export const findReportProblem = (report) => findProblem(reportSchema, report);
 
 /** What keeps an item from being submitted, as `{field, message}`, or null. */
 export function findItemProblem(item, { result, typed }, report) {

@@ -2,6 +2,9 @@ import { ApprovalQueueScreen } from './ApprovalQueueScreen.js';
 import { BulkCheckScreen } from './BulkCheckScreen.js';
 import { BulkSheetsScreen } from './BulkSheetsScreen.js';
 import { ChecklistScreen } from './ChecklistScreen.js';
+import { CorrectionScreen } from './CorrectionScreen.js';
+import { FaultDetailScreen } from './FaultDetailScreen.js';
+import { FaultsScreen } from './FaultsScreen.js';
 import { FavoritesScreen } from './FavoritesScreen.js';
 import { FromHistoryScreen } from './FromHistoryScreen.js';
 import { HistoryScreen } from './HistoryScreen.js';
@@ -16,6 +19,7 @@ import { MemberEditorScreen } from './MemberEditorScreen.js';
 import { MembersScreen } from './MembersScreen.js';
 import { QueueScreen } from './QueueScreen.js';
 import { ReadNfcScreen } from './ReadNfcScreen.js';
+import { ReportFaultScreen } from './ReportFaultScreen.js';
 import { ScanScreen } from './ScanScreen.js';
 import { SiteEditorScreen } from './SiteEditorScreen.js';
 import { SiteSelectScreen } from './SiteSelectScreen.js';
@@ -28,6 +32,11 @@ export const SCREENS = {
   Home: { component: HomeScreen },
   SiteSelect: { component: SiteSelectScreen, needsNoSite: true },
   Queue: { component: QueueScreen, needsNoSite: true },
+
+  Faults: { component: FaultsScreen },
+  FaultDetail: { component: FaultDetailScreen },
+  ReportFault: { component: ReportFaultScreen },
+  Correction: { component: CorrectionScreen, action: 'correct' },
 
   Scan: { component: ScanScreen, action: 'inspect' },
   MachinePicker: { component: MachinePickerScreen, action: 'inspect' },

@@ -9,8 +9,10 @@ import { announceSubmission } from '../components/checklist/SubmissionNotice.js'
 import { confirm, tell } from '../components/Modal/questions.js';
 import { useSiteView, useWorkspace, useWorkspaceState } from '../context/WorkspaceContext.js';
 import { describeSaveFailure } from './useDraft.js';
+import { confirmLosingWork, settleStopUse } from './useDraftExits.js';
+import { waitForPhotos } from './useDraftPhotos.js';
 import { newStamp } from './useSheet.js';
-import { confirmLosingAnswers, queueSheet, settleStopUse } from './useSheetExits.js';
+import { queueSheet } from './useSheetExits.js';
 
 const sheetsIn = (drafts, bulkId) =>
   sortedBy(
@@ -67,7 +69,7 @@ export function useBulkSheets(bulkId, onBlocked) {
 
   usePreventRemove(sheets.some(holdsStopUse) || saveError !== null, async ({ data }) => {
     const isSafe = !saveError || current().length === 0;
-    const mayLeave = (await settleEach(allActions())) && (isSafe || (await confirmLosingAnswers()));
+    const mayLeave = (await settleEach(allActions())) && (isSafe || (await confirmLosingWork()));
     if (mayLeave) navigation.dispatch(data.action);
   });
 
@@ -111,6 +113,7 @@ export function useBulkSheets(bulkId, onBlocked) {
   }
 
   async function submit() {
+    for (const { id } of current()) if (!(await waitForPhotos(id))) return;
     if (isBusy.current || current().length === 0) return;
     isBusy.current = true;
     for (const { change } of allActions()) change((sheet) => judgeAllReadings(sheet, newStamp));

@@ -4,10 +4,12 @@ import * as sheets from '@eqi/core/sheet';
 import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { tellToTagOut } from '../components/faults/TagOut.js';
-import { confirm, tell } from '../components/Modal/questions.js';
+import { confirm } from '../components/Modal/questions.js';
 import { useWorkspace } from '../context/WorkspaceContext.js';
 import { newId } from '../device/ids';
-import { describeSaveFailure, useDraft } from './useDraft.js';
+import { useDraft } from './useDraft.js';
+import { trySending } from './useDraftExits.js';
+import { waitForPhotos } from './useDraftPhotos.js';
 
 export const newStamp = () => ({ id: newId(), now: new Date().toISOString() });
 
@@ -18,6 +20,14 @@ const confirmDiscardingReport = () =>
     label: 'Discard report',
     variant: 'danger',
     dismissLabel: 'Keep it',
+  });
+
+const confirmKeepingFault = () =>
+  confirm({
+    title: 'The fault stays reported',
+    message: 'Changing this answer does not take the report back. Only a correction clears a fault.',
+    label: 'Change the answer',
+    dismissLabel: 'Keep NG',
   });
 
 /** A checklist being filled in: the sheet, the items flagged as lacking something, and what a row can do. */
@@ -35,24 +45,28 @@ export function useSheet(initial) {
       if (parseReading(typedFor(item)).error) flag([item]);
     }
 
+    async function mayClearNg(item) {
+      if (sheets.reportOf(current(), item) && !(await waitForPhotos(current().id))) return false;
+      const report = sheets.reportOf(current(), item);
+      return report ? !sheets.hasDetails(report) || confirmDiscardingReport() : confirmKeepingFault();
+    }
+
+    // A second tap can land before the first report is stored.
+    let isReporting = false;
+
     /** Queues stop-use reports ahead of the sheet. Resolves to whether they were stored. */
-    async function sendAhead(reports) {
-      const { id, machine, machine_id, site_id } = current();
-      try {
+    const sendAhead = (reports) =>
+      trySending(async () => {
+        const { id, machine, machine_id, site_id } = current();
         for (const report of reports.map(sheets.readyToSend)) {
           await workspace.report({ ...report, machine_id, site_id, inspection_id: id });
           await change((before) => sheets.markFiled(before, report));
         }
-      } catch (error) {
-        await tell({ title: 'The report was not sent', message: describeSaveFailure(error) });
-        return false;
-      }
-      tellToTagOut(
-        machine,
-        reports.map((report) => report.id),
-      );
-      return true;
-    }
+        tellToTagOut(
+          machine,
+          reports.map((report) => report.id),
+        );
+      });
 
     return {
       draftId: current().id,
@@ -71,18 +85,19 @@ export function useSheet(initial) {
           if (sheets.answerOf(current(), item).result !== 'ng') flag([item]);
           return;
         }
-        const report = sheets.reportOf(current(), item);
-        if (result !== 'ng' && report && sheets.hasDetails(report) && !(await confirmDiscardingReport()))
-          return;
+        const clearsNg = result !== 'ng' && sheets.answerOf(current(), item).result === 'ng';
+        if (clearsNg && !(await mayClearNg(item))) return;
         change((before) => sheets.setResult(before, item, result, newStamp()));
       },
 
       async reportNow(item) {
         Keyboard.dismiss();
-        const report = sheets.reportOf(current(), item);
-        if (!report || !isStopUse(report)) return;
-        if (sheets.findReportProblem(report)) flag([item]);
-        else await sendAhead([report]);
+        if (isReporting) return;
+        isReporting = true;
+        const report = (await waitForPhotos(current().id)) && sheets.reportOf(current(), item);
+        if (report && sheets.findReportProblem(report)) flag([item]);
+        else if (report && isStopUse(report)) await sendAhead([report]);
+        isReporting = false;
       },
 
       /** Judges any reading still being typed, then flags and returns the items that block Submit. */

@@ -42,6 +42,15 @@ function mergeFault({ stored, reports, queuedCorrections, sentPhotoIds, machineO
   };
 }
 
+/** One fault out of what the server last sent and what this phone knows of it. */
+export const joinCopies = (fetched, local) =>
+  mergeFault({
+    stored: [fetched, local],
+    reports: [],
+    queuedCorrections: local.queued_corrections,
+    sentPhotoIds: new Set(),
+  });
+
 /** `entries` are the steps that the download doesn't include; `heldReports` are not in this user's queue. */
 export function overlayFaults({ index, entries, heldReports, member }) {
   const isHere = (row) => index.machines.has(row.machine_id) || row.site_id === index.snapshot.site.id;

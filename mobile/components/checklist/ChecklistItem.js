@@ -1,12 +1,11 @@
-import { isStopUse, leadingReport } from '@eqi/core/faults';
 import { describeLimits, parseReading } from '@eqi/core/readings';
 import { findItemProblem } from '@eqi/core/sheet';
 import { RESULT_NAMES } from '@eqi/core/words';
 import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, space } from '../../styles/theme.js';
+import { OpenFaultBadges } from '../faults/OpenFaultBadges.js';
 import { ChoiceGroup } from '../Form/ChoiceGroup.js';
-import { Badge } from '../ui/Badge.js';
 import { Card } from '../ui/Card.js';
 import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
@@ -65,13 +64,7 @@ export const ChecklistItem = memo(function ChecklistItem(props) {
         {item.hint ? <Text variant="hint">{item.hint}</Text> : null}
         {limits ? <Text variant="caption">{`Limits: ${limits}`}</Text> : null}
       </View>
-      {openFaults.map((fault) => (
-        <Badge
-          key={fault.id}
-          tone={isStopUse(fault) ? 'stop' : 'warning'}
-          label={`Open fault: ${leadingReport(fault).comment || 'see its photos'}`}
-        />
-      ))}
+      <OpenFaultBadges faults={openFaults} />
       {item.answer === 'number' && (
         <ReadingField
           item={item}
