@@ -4,7 +4,7 @@ import { parse } from 'yaml';
 import { cite, splitClauses } from './citations.js';
 
 const KINDS = ['pre_use', 'monthly'];
-const READING = /^= (?<unit>.+?)(?: (?<min>\d+(?:\.\d+)?)?\.\.(?<max>\d+(?:\.\d+)?)?)?$/;
+const READING = /^= (?<unit>\D+?)(?: (?<min>\d+(?:\.\d+)?)?\.\.(?<max>\d+(?:\.\d+)?)?)?$/;
 
 const fieldsOf = (line) => line.split('|').map((field) => field.trim());
 const namesOf = (list) => list.split(',').map((name) => name.trim());
@@ -18,6 +18,7 @@ function within(place, work) {
 }
 
 function parseReading(field) {
+  if (!READING.test(field)) throw new Error(`"${field}" is not a reading such as "= mm" or "= mm 0..5".`);
   const { unit, min, max } = READING.exec(field).groups;
   return { answer: 'number', unit, ...(min && { min: Number(min) }), ...(max && { max: Number(max) }) };
 }
@@ -25,7 +26,7 @@ function parseReading(field) {
 function parseItem(markedKey, line) {
   const [text, hint, ...extras] = fieldsOf(line);
   if (!hint) throw new Error(`"${markedKey}" needs a text and a hint, with | between them.`);
-  const reading = extras.find((field) => READING.test(field));
+  const reading = extras.find((field) => field.startsWith('='));
   return {
     key: markedKey.replace(/!$/, ''),
     text,

@@ -4,9 +4,9 @@
 engine-fluids: Engine oil and coolant levels | Both between the marks, checked cold on level ground
 fuel-leaks!: Fuel tank and lines | Cap on; no drips, wet joints or smell of fuel
 diesel: [engine-fluids, fuel-leaks]
-small-engine: Engine, if fitted | Oil at the mark; no fuel leak; cap tight; exhaust guard on; sited in open air
+small-engine!: Engine, if fitted | Oil at the mark; no fuel leak; cap tight; exhaust guard on; sited in open air
 engine-stop!: Stop switch | Stops the engine or motor at once
-power-unit: Engine or battery | Oil and coolant at the marks, or battery charged with sound cables; nothing leaking
+power-unit!: Engine or battery | Oil and coolant at the marks, or battery charged with sound cables; nothing leaking
 traction-battery: Battery and charging lead | Charged and held down; no leaks or bare wires; charger unplugged and stowed
 air-hose!: Air hose and couplings | No cuts or bulges; couplings pinned or clipped, with whip checks fitted | 1926.302(b)
 dash: Gauges and warning lamps | Lamps light at key-on and go out once running; gauges read normal
@@ -42,10 +42,10 @@ rops!: Rollover frame or cab | Upright and locked; no cracks, bends, drilled hol
 seat-belt!: Seat belt | Webbing uncut; buckle latches and holds a sharp tug; seat locks in place
 lights: Lights and beacon | Every lamp and indicator fitted is clean and works
 horn!: Horn and reversing alarm | Horn, and the alarm where fitted, can be heard above site noise
-brakes!: Service and parking brakes | Stop the machine straight from walking pace; parking brake holds it still
+brakes!: Brakes and drive | Clutch or drive takes up smoothly; brakes stop it straight; the parking brake holds
 steering!: Steering | Turns smoothly both ways with no slack, sticking or knocking
 track-drive!: Travel drive and brakes | Drives and steers both ways; stops and holds when the levers are released
-brakes-monthly!: Brake holding test | Service and parking brakes each pass the maker's test; no leaks or worn-out linings
+brakes-monthly!: Brake holding test | Every brake fitted passes the maker's test; no leaks or worn-out linings
 clutch: Clutch or travel drive | Takes up smoothly both ways with no slip; does not creep in neutral
 steering-monthly!: Steering linkage | Joints, rams and pins tight and secured; free play within the maker's limit
 controls-monthly!: Control levers and pedals | Labelled; little free play; each gives the marked motion and returns to neutral
@@ -77,16 +77,17 @@ hook-throat: Hook throat opening | Measured between the marks; within the maker'
 # Self-propelled construction machines, which Japan's OSH Ordinance treats alike
 plant-cab:
   - view | 1926.600(a)(5)
-  - seat-belt | 1926.602(a)(2)
+  - seat-belt
 plant-signals:
   - lights | OSH 152
-  - horn | 1926.602(a)(9)
+  - horn
 plant-on-tracks:
   - track-drive | OSH 170
 plant-on-wheels:
   - steering
-  - brakes | OSH 170; 1926.602(a)(4)
+  - brakes | OSH 170
 plant-monthly:
+  - dash
   - hydraulics-monthly, controls-monthly, clutch, brakes-monthly | OSH 168
   - annual-inspection: Yearly inspection | The yearly inspection or service is recorded and in date | OSH 167
 
@@ -94,9 +95,12 @@ plant-monthly:
 truck-cold:
   - wheels | 1926.601(b)(14); OSH 151-75
   - diesel
-  - view, seat-belt | 1926.601(b)(14)
+  - view | 1926.601(b)(14); 1926.601(b)(5)
+  - seat-belt | 1926.601(b)(14)
 truck-running:
-  - lights, horn, steering | 1926.601(b)(14); OSH 151-75
+  - lights | 1926.601(b)(14); 1926.601(b)(2); OSH 151-75
+  - horn | 1926.601(b)(14); 1926.601(b)(4); OSH 151-75
+  - steering | 1926.601(b)(14); OSH 151-75
   - truck-brakes!: Service, parking and emergency brakes | Air builds with no leaks; each brake holds; trailer brakes work if coupled | 1926.601(b)(14); OSH 151-75
 truck-kit:
   - cab-kit: Cab controls and safety kit | Pedals, switches, demister and warning lamps work; extinguisher charged where needed | 1926.601(b)(14)

@@ -11,6 +11,6 @@ pre_use:
   - Crane 36; Crane 78; Crane 121; Crane 193; Crane 220; Gondola 22; Anoxia 3
   - WAHR 13; CDM 22(4); CDM 23(2)
 monthly:
-  - 1910.157(e)(2); 1926.1412(e); 1926.1413(b); 1926.1435(f)(4); 1926.1437(h)(2)
-  - OSH 151-22; OSH 151-32; OSH 151-54; OSH 168; OSH 194-24; OSH 230
+  - 1910.157(e)(2); 1926.1412(e); 1926.1412(f)(6); 1926.1413(b); 1926.1435(f)(4); 1926.1437(h)(2)
+  - OSH 151-22; OSH 151-32; OSH 151-54; OSH 168; OSH 171-4; OSH 194-24; OSH 230
   - Crane 35; Crane 77; Crane 120; Crane 155; Crane 192; Gondola 21
