@@ -31,6 +31,8 @@ function forKysely(sqlite) {
   return {
     close: () => sqlite.close(),
     prepare(text) {
+      // On a full disk SQLite rolls back by itself. A second rollback would fail, and hide the cause.
+      if (text === 'rollback' && !sqlite.inTransaction) return sqlite.prepare('select 1');
       if (statements.size > MAX_CACHED_STATEMENTS) statements.clear();
       if (!statements.has(text)) statements.set(text, sqlite.prepare(text));
       const statement = statements.get(text);

@@ -39,6 +39,7 @@ test('a full disk gives a 5xx, and the retry is kept once there is room', { skip
   await work.assertKept();
 
   await cramped.stop('SIGKILL');
+  assert.match(cramped.output(), /disk I\/O error/);
   await eqi.start();
   await work.send(withLargePhoto);
   await work.send(refused.record);
