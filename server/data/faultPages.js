@@ -21,25 +21,23 @@ const placesItsFault = (site) =>
   sql`not ${anySibling(sql`${isListedAt(site, 'sibling')} and (sibling.state > reports.state
     or sibling.state = reports.state and (sibling.reported_at, sibling.id) < (reports.reported_at, reports.id))`)}`;
 
-const listArrivals = (db, site) =>
-  db
-    .selectFrom('machines')
-    .innerJoin('machine_stays', 'machine_stays.machine_id', 'machines.id')
-    .select('machines.id')
-    .where('machines.site_id', '=', site.id)
-    .where('machine_stays.site_id', '<>', site.id);
-
 /** Conditions that between them hold the list, each of which one index serves. */
-function sourcesOf(db, site, machineId) {
+function sourcesOf(site, state, machineId) {
   if (machineId) return [sql`machine_id = ${machineId} and ${isListedAt(site, 'reports')}`];
-  return [sql`site_id = ${site.id}`, sql`machine_id in ${listArrivals(db, site)} and site_id <> ${site.id}`];
+  const arrivals = sql`select machine_id from machine_stays join machines on machines.id = machine_id
+    where machines.site_id = ${site.id} and machine_stays.site_id <> ${site.id}`;
+  const fromElsewhere =
+    state === 'open'
+      ? sql`machine_id in (${arrivals}) and site_id <> ${site.id}`
+      : sql`moved_to = ${site.id}`;
+  return [sql`site_id = ${site.id}`, fromElsewhere];
 }
 
 async function readPlaces(db, site, { machine_id, status, limit, ...range }, urgent) {
   const states = status ? [status] : Object.keys(FAULT_STATUS_NAMES);
   const places = [];
   for (const state of states.filter((each) => each === 'open' || !urgent)) {
-    for (const source of sourcesOf(db, site, machine_id)) {
+    for (const source of sourcesOf(site, state, machine_id)) {
       const query = db
         .selectFrom('reports')
         .select(['id', 'fault_id', 'reported_at as time'])

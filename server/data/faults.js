@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { listClosures, listCorrections } from './corrections.js';
 import { listPhotos } from './photos.js';
 import { locateFault } from './reports.js';
-import { groupBy, rowCodec } from './rows.js';
+import { equalsUnindexed, groupBy, rowCodec } from './rows.js';
 
 const reportRows = rowCodec({ json: ['photo_ids'] });
 
@@ -19,10 +19,11 @@ async function inBatches(ids, read) {
   return rows.flat();
 }
 
-const toReport = ({ fault_id, state, content_hash, org_id, machine_site_id, mgmt_no, name, ...report }) => ({
-  ...report,
-  repeats_id: fault_id === report.id ? null : fault_id,
-});
+function toReport(row) {
+  const { fault_id, state, moved_to, content_hash, org_id, machine_site_id, mgmt_no, name, ...report } = row;
+  report.repeats_id = fault_id === report.id ? null : fault_id;
+  return report;
+}
 
 /** The photos that a report or correction lists, then any others that its author sent for it. */
 function photosOf(owner, owner_kind, uploads = []) {
@@ -108,8 +109,7 @@ export const listInspectionFaults = (db, { id, machine_id, report_ids }) =>
     db
       .selectFrom('reports')
       .where((eb) => eb.or([eb('inspection_id', '=', id), ...report_ids.map((each) => eb('id', '=', each))]))
-      // As an expression, so that no planner reads the machine's whole history instead.
-      .where(sql`machine_id || ''`, '=', machine_id),
+      .where(equalsUnindexed('machine_id', machine_id)),
   );
 
 /** The open faults of the machines that are at a site now. */

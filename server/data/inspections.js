@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { newestFirst, toPage } from './paging.js';
-import { rowCodec } from './rows.js';
+import { equalsUnindexed, rowCodec } from './rows.js';
 
 const { toRow, all, first } = rowCodec({
   flags: ['pending', 'passes_open_fault'],
@@ -46,7 +46,7 @@ export const listReturned = (db, siteId, inspectorId) =>
   allNested(
     summariesAt(db, siteId)
       .select(RECORD_COLUMNS)
-      .where('inspector_id', '=', inspectorId)
+      .where(equalsUnindexed('inspector_id', inspectorId))
       .where(sql`status = 'returned' and superseded_by is null`)
       .orderBy('performed_at', 'desc')
       .orderBy('inspections.id', 'desc'),
@@ -81,17 +81,24 @@ export async function countPending(db, siteId) {
   return Number(count);
 }
 
-export async function pageInspections(
-  db,
-  site,
-  { machine_id, inspector_id, kind, status, pending, ...page },
-) {
-  const query = summariesAt(db, site.id)
-    .$if(Boolean(machine_id), (q) => q.where('machine_id', '=', machine_id))
-    .$if(Boolean(inspector_id), (q) => q.where('inspector_id', '=', inspector_id))
-    .$if(Boolean(kind), (q) => q.where('kind', '=', sql.lit(kind)))
-    .$if(Boolean(status), (q) => q.where('status', '=', sql.lit(status)))
-    .$if(Boolean(pending), (q) => q.where(PENDING));
+/** A list's conditions, narrowest first. Only that one may use its index: SQLite can't tell them apart. */
+function filtersOf({ machine_id, inspector_id, kind, status, pending }) {
+  const filters = [
+    status && status !== 'approved' && ['status', sql.lit(status)],
+    machine_id && ['machine_id', machine_id],
+    kind === 'monthly' && ['kind', sql.lit(kind)],
+    inspector_id && ['inspector_id', inspector_id],
+    status === 'approved' && ['status', status],
+    kind === 'pre_use' && ['kind', kind],
+  ].filter(Boolean);
+  const conditions = filters.map(([column, value], index) =>
+    pending || index > 0 ? equalsUnindexed(column, value) : sql`${sql.ref(column)} = ${value}`,
+  );
+  return pending ? [PENDING, ...conditions] : conditions;
+}
+
+export async function pageInspections(db, site, page) {
+  const query = summariesAt(db, site.id).where((eb) => eb.and(filtersOf(page)));
   const ordered = newestFirst(query, ['performed_at', 'inspections.id'], site, page);
   const rows = await allNested(ordered.limit(page.limit + 1));
   return toPage(rows, page.limit, (last) => ({ time: last.performed_at, id: last.id }));

@@ -1,6 +1,9 @@
+import { sql } from 'kysely';
 import { rowCodec } from './rows.js';
 
 const { toRow, all } = rowCodec({ json: ['photo_ids'] });
+
+const MOVED_TO = sql`nullif((select site_id from machines where id = reports.machine_id), site_id)`;
 
 export const findReports = async (db, ids) =>
   ids.length === 0 ? [] : all(db.selectFrom('reports').selectAll().where('id', 'in', ids));
@@ -26,8 +29,12 @@ export async function moveFault(trx, fromId, toId) {
 export const advanceReports = (trx, faultId, ids, from, to) =>
   trx
     .updateTable('reports')
-    .set({ state: to })
+    .set({ state: to, moved_to: MOVED_TO })
     .where('fault_id', '=', faultId)
     .where('id', 'in', ids)
     .where('state', '=', from)
     .execute();
+
+/** Notes a machine's new site on its reports. One that is arriving now gets the note when it is corrected. */
+export const noteMove = (trx, machineId) =>
+  trx.updateTable('reports').set({ moved_to: MOVED_TO }).where('machine_id', '=', machineId).execute();

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 /** Converts between records and rows, in which flags are 0 or 1 and lists are JSON text. */
 export function rowCodec({ flags = [], json = [] }) {
   const converter = (convertFlag, convertJson) => (source) => {
@@ -53,3 +55,7 @@ export async function retryOnDuplicate(write, tries = 4) {
     }
   }
 }
+
+/** `column = value`, in a form that leaves a planner's choice of index to the other conditions. */
+export const equalsUnindexed = (column, value) =>
+  sql`case when ${sql.ref(column)} = ${value} then 1 end is not null`;

@@ -15,6 +15,7 @@ import {
 } from '../data/machines.js';
 import { withOrganizationLock } from '../data/organizations.js';
 import { deleteBuiltInOverrides } from '../data/overrides.js';
+import { noteMove } from '../data/reports.js';
 import { ApiError, notFound } from '../errors.js';
 import { reachMachine, reachSite } from './reach.js';
 
@@ -46,6 +47,7 @@ async function changeMachine(trx, stored, fields, now) {
   await updateMachine(trx, stored.id, fields);
   if (fields.type_id !== stored.type_id) await deleteBuiltInOverrides(trx, stored.id);
   if (fields.site_id === stored.site_id) return;
+  await noteMove(trx, stored.id);
   await endStay(trx, stored.id, now);
   if (stored.status !== 'retired') await beginStay(trx, stored.id, fields.site_id, now);
 }

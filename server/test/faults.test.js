@@ -161,10 +161,24 @@ test('a fault goes with its machine to another site, and can still be read where
   await refused(fitter.get(`/faults/${id}`), 403, 'site_not_held');
   await change(machine, { site_id: yard.id });
   assert.deepEqual(idsOf((await fitter.get(`/sites/${yard.id}/snapshot`)).faults), [id]);
+  assert.deepEqual(idsOf((await fitter.get(`/sites/${yard.id}/faults`)).items), [id]);
   await report({ repeats_id: id }, { by: fitter });
   await fitter.post(`/faults/${id}/corrections`, aCorrection());
   assert.deepEqual(idsOf((await fitter.get(`/sites/${yard.id}/faults`)).items), [id]);
   assert.deepEqual(idsOf((await inspector.get(`/sites/${site.id}/faults?status=corrected`)).items), [id]);
+});
+
+test("a machine's closed faults are listed once at each site that it returns to", async () => {
+  const { report, correct, admin, machine, site, addSite, change } = await fresh();
+  const { id } = await report();
+  await correct(id);
+  await admin.post(`/faults/${id}/close`);
+  const yard = await addSite();
+  const listedAt = async (place) => idsOf((await admin.get(`/sites/${place.id}/faults?status=closed`)).items);
+  await change(machine, { site_id: yard.id });
+  assert.deepEqual([await listedAt(site), await listedAt(yard)], [[id], [id]]);
+  await change(machine, { site_id: site.id });
+  assert.deepEqual([await listedAt(site), await listedAt(yard)], [[id], []]);
 });
 
 test('a fault and a correction that race leave the right status', async () => {
