@@ -8,8 +8,6 @@ export const DRAFT = {
     started_at: z.string(),
     draft: z.object({
       id: z.string(),
-      site_id: z.string(),
-      machine_id: z.string(),
       reports: z.array(z.object({ id: z.string() })).optional(),
     }),
   }),

@@ -31,7 +31,12 @@ export function createStore({ storage, tabs, server, userId }) {
     put,
 
     /** Unsent work wins: site copies, which can be downloaded again, give up their room to it. */
-    write: (entity, id, data) => makingRoom(storage, () => put(entity, id, data)),
+    async write(entity, id, data) {
+      // What could not be read back must not pass for saved.
+      const [issue] = entity.schema.safeParse(data).error?.issues ?? [];
+      if (issue) throw new Error(`This ${entity.name} is incomplete: ${issue.path.join('.')}`);
+      await makingRoom(storage, () => put(entity, id, data));
+    },
 
     async remove(entity, id) {
       const key = keyOf(owner, entity, id);

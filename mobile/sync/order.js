@@ -2,8 +2,8 @@
 import { isStopUse } from '@eqi/core/faults';
 import { isUnsent } from '../database/records.js';
 
-// A browser opens 6 connections to a server. Records leave two free, for reports and the download.
-const MAX_IN_FLIGHT = { report: 5, other: 4 };
+// A browser opens 6 connections to a server. One stays free for the download.
+const MAX_IN_FLIGHT = 5;
 const MAX_PHOTOS_IN_FLIGHT = 2;
 
 const RANKS = { report: 1, inspection: 2, correction: 2, favorite: 2, photo: 3 };
@@ -34,8 +34,14 @@ export function readiness(entries) {
 
 export function hasRoom(step, inFlight) {
   if (isStopUseStep(step)) return true;
-  if (inFlight.length >= (MAX_IN_FLIGHT[step.type] ?? MAX_IN_FLIGHT.other)) return false;
+  if (inFlight.length >= MAX_IN_FLIGHT) return false;
   return (
     step.type !== 'photo' || inFlight.filter(({ type }) => type === 'photo').length < MAX_PHOTOS_IN_FLIGHT
   );
+}
+
+/** With every connection taken, the newest record gives up its own to a report. It is the cheapest to repeat. */
+export function displacedBy(step, inFlight) {
+  if (step.type !== 'report' || inFlight.length < MAX_IN_FLIGHT) return undefined;
+  return inFlight.findLast((other) => rankOf(other) === RANKS.inspection);
 }

@@ -1,7 +1,7 @@
 import { isUnsent } from '../database/records.js';
 import { createBackoff } from './backoff.js';
 import { deliver } from './deliver.js';
-import { hasRoom, isStopUseStep, rankOf, readiness } from './order.js';
+import { displacedBy, hasRoom, isStopUseStep, rankOf, readiness } from './order.js';
 
 const LONGEST_WAIT_MS = 60_000;
 const LONGEST_STOP_USE_WAIT_MS = 5000;
@@ -39,6 +39,7 @@ export function createSender({ api, clock, photoFiles, tabs, outbox, onChange, o
     const inFlight = [...flights.values()].map((flight) => flight.step);
     const due = outbox.steps().filter(({ step }) => isDue(step) && mayTry(step));
     for (const { record, step } of due.sort(byTurn)) {
+      flights.get(displacedBy(step, inFlight)?.id)?.controller.abort();
       if (!hasRoom(step, inFlight) || flights.has(step.id) || !isReady(step)) continue;
       inFlight.push(step);
       fly(record.id, step);

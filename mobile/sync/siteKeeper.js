@@ -19,7 +19,11 @@ export function createSiteKeeper({ store, api, clock, outbox, account, copy, onC
     link = keepIfSame(link, { ...link, ...change });
   }
 
-  function setAccount(change) {
+  // A failed write loses only the choice of site.
+  const saveAccount = () => store.write(ACCOUNT, '', account).catch(() => {});
+
+  /** Runs in the store's turn. A site that the user no longer holds stops being the active one. */
+  async function setAccount(change) {
     const before = account;
     const { member, sites, siteId } = { ...account, ...change };
     const isHeld = sites.some((site) => site.id === siteId);
@@ -31,11 +35,9 @@ export function createSiteKeeper({ store, api, clock, outbox, account, copy, onC
     if (!isHeld) copy = null;
     onChange();
     if (account.member !== before.member) onAccess();
-    if (account !== before) saveAccount();
+    if (account !== before) await saveAccount();
+    if (siteId && !isHeld) await removeCopy(store.storage, store.owner, siteId);
   }
-
-  // A failed write loses only the choice of site.
-  const saveAccount = () => store.inTurn(() => store.write(ACCOUNT, '', account)).catch(() => {});
 
   async function get(url, shape, options) {
     const response = await api.get(url, { ...options, timeout: DOWNLOAD_TIMEOUT_MS });
@@ -47,9 +49,32 @@ export function createSiteKeeper({ store, api, clock, outbox, account, copy, onC
 
   async function downloadAccount(signal) {
     const { member, sites } = (await get('/me', meShape, { signal })).data;
-    const { siteId } = account;
-    setAccount({ member, sites });
-    if (siteId && !account.siteId) await store.inTurn(() => removeCopy(store.storage, store.owner, siteId));
+    await store.inTurn(() => setAccount({ member, sites }));
+  }
+
+  /** Runs in the store's turn. The new copy shows even if it can't be stored. Says whether it was. */
+  async function adopt({ status, data, headers }, { old, head, includes }) {
+    const about = {
+      stamp: newStamp(),
+      downloadedAt: clock.now(),
+      includes: keepIfSame(old?.includes, includes),
+    };
+    if (status === 304) {
+      copy = { ...old, ...about };
+    } else {
+      const { member, sites, ...snapshot } = data;
+      copy = { ...about, etag: headers.etag ?? null, snapshot };
+      await setAccount({ member, sites });
+    }
+    try {
+      if (status === 304 && head?.stamp === old.stamp)
+        await store.put(COPY, account.siteId, { ...head, ...about });
+      else await writeCopy(store, copy);
+      return true;
+    } catch {
+      setLink({ error: NO_ROOM });
+      return false;
+    }
   }
 
   async function downloadSite(signal) {
@@ -62,29 +87,27 @@ export function createSiteKeeper({ store, api, clock, outbox, account, copy, onC
     const headBefore = await readHead();
     const headers = old?.etag ? { 'If-None-Match': old.etag } : {};
     const response = await get(`/sites/${siteId}/snapshot`, snapshotShape, { signal, headers });
-    const { member, sites, ...snapshot } = response.status === 304 ? account : response.data;
 
-    return store.inTurn(async () => {
+    const { stored, overtaken } = await store.inTurn(async () => {
       const head = await readHead();
-      if (signal.aborted || siteId !== account.siteId) return 'dropped';
-      if (head && head.stamp !== headBefore?.stamp) return 'overtaken';
-      const about = {
-        stamp: newStamp(),
-        downloadedAt: clock.now(),
-        includes: keepIfSame(old?.includes, includes),
-      };
-      const unchanged = response.status === 304;
-      copy = unchanged ? { ...old, ...about } : { ...about, etag: response.headers.etag ?? null, snapshot };
-      const saving =
-        unchanged && head?.stamp === old.stamp
-          ? store.put(COPY, siteId, { ...head, ...about })
-          : writeCopy(store, copy);
-      setAccount({ member, sites });
-      return saving.then(
-        () => 'stored',
-        () => setLink({ error: NO_ROOM }),
-      );
+      if (signal.aborted || siteId !== account.siteId) return {};
+      if (head && head.stamp !== headBefore?.stamp) return { overtaken: true };
+      return { stored: (await adopt(response, { old, head, includes })) && copy };
     });
+    // Another tab stored a copy meanwhile, and there is no telling which of the two is newer.
+    if (overtaken) await downloadSite(signal);
+    if (stored) await onStored(stored);
+  }
+
+  async function downloadActive(signal) {
+    if (!account.siteId) return downloadAccount(signal);
+    try {
+      await downloadSite(signal);
+    } catch (error) {
+      if (error.offline || ![403, 404].includes(error.status)) throw error;
+      await downloadAccount(signal);
+      setLink({ error: error.message });
+    }
   }
 
   // A copy that gave up its room to unsent work is stored again as soon as it fits.
@@ -93,44 +116,33 @@ export function createSiteKeeper({ store, api, clock, outbox, account, copy, onC
       if (copy && !(await store.read(COPY, account.siteId))) await writeCopy(store, copy);
     });
 
-  /** Resolves to `{reached, retryAfterMs}`, and never rejects. */
-  async function download(signal) {
-    try {
-      if (!account.siteId) await downloadAccount(signal);
-      else {
-        const result = await downloadSite(signal).catch(async (error) => {
-          if (error.offline || ![403, 404].includes(error.status)) throw error;
-          await downloadAccount(signal);
-          setLink({ error: error.message });
-        });
-        // Another tab stored a copy meanwhile, and there is no telling which of the two is newer.
-        if (result === 'overtaken') return await download(signal);
-        if (result === 'stored' && copy) await onStored(copy);
-      }
-      return { reached: true };
-    } catch (error) {
-      if (signal.aborted) return { reached: false };
-      setLink({ reachable: !error.offline, error: error.offline ? null : error.message });
-      await restoreCopy().catch(() => setLink({ error: NO_ROOM }));
-      return { reached: false, retryAfterMs: error.retryAfterMs };
-    } finally {
-      onChange();
-    }
-  }
-
   return {
     account: () => account,
     copy: () => copy,
     link: () => link,
     setLink,
-    saveAccount,
-    download,
+    saveAccount: () => store.inTurn(saveAccount),
+
+    /** Resolves to `{reached, retryAfterMs}`, and never rejects. */
+    async download(signal) {
+      try {
+        await downloadActive(signal);
+        return { reached: true };
+      } catch (error) {
+        if (signal.aborted) return { reached: false };
+        setLink({ reachable: !error.offline, error: error.offline ? null : error.message });
+        await restoreCopy().catch(() => setLink({ error: NO_ROOM }));
+        return { reached: false, retryAfterMs: error.retryAfterMs };
+      } finally {
+        onChange();
+      }
+    },
 
     selectSite: (siteId) =>
       store.inTurn(async () => {
         if (siteId !== account.siteId) copy = await readCopy(store, siteId);
         setLink({ error: null });
-        setAccount({ siteId });
+        await setAccount({ siteId });
       }),
 
     /** Takes up a copy that another tab stored. */

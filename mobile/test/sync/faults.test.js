@@ -173,6 +173,28 @@ test('a report that hangs on the old link starts again when the link returns', a
   assert.deepEqual(ws.getState().queue, []);
 });
 
+for (const severity of ['stop_use', 'caution']) {
+  test(`a ${severity} report takes the connection of a record that hangs`, async (t) => {
+    const { ws, phone, clock, machines, listed } = await openSite(t);
+    const { adapter } = phone.api.defaults;
+    let hanging = 0;
+    let hangingAtReport;
+    phone.api.defaults.adapter = async (config) => {
+      if (config.method === 'post') hangingAtReport = hanging;
+      if (config.method !== 'put') return adapter(config);
+      hanging += 1;
+      return new Promise((resolve, reject) =>
+        config.signal.addEventListener('abort', () => reject(hanging--)),
+      );
+    };
+    for (let day = 0; day < 8; day++) await ws.submit(anInspection(machines[0], clock.now() - day * DAY_MS));
+    await clock.settle();
+    await ws.report(aReport(machines[0], clock.now(), { severity }));
+    await clock.settle();
+    assert.deepEqual([(await listed('faults')).length, hangingAtReport, hanging], [1, 4, 5]);
+  });
+}
+
 test('P1: when the link drops during the fourth of five photos, two stay queued, and all arrive', async (t) => {
   const { ws, phone, clock, machines, switches, stored } = await openSite(t);
   let uploads = 0;

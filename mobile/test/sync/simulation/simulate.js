@@ -55,7 +55,8 @@ export async function simulate(standIn, seed, tally) {
   const world = await createWorld(standIn);
   const { admin, site } = world;
   const otherSite = await world.addSite();
-  const machines = [await world.addMachine(), await world.addMachine()];
+  const addMachine = () => world.addMachine({ type: 'Stepladder' });
+  const machines = [await addMachine(), await addMachine()];
   const addPerson = () => world.addMember(['inspector', 'repairer'], [site.id, otherSite.id]);
   const people = [await addPerson(), await addPerson()];
   const office = createOffice({ world, people, machines, otherSite, dice });
@@ -166,7 +167,9 @@ async function drain({ clock, workers, people }) {
     }
     const left = visited.flatMap((worker) => {
       assert.deepEqual(worker.state().drafts, []);
-      return worker.state().queue.map(async (item) => ({ worker, item, inspection: await worker.findInspection(item.id) }));
+      return worker
+        .state()
+        .queue.map(async (item) => ({ worker, item, inspection: await worker.findInspection(item.id) }));
     });
     return Promise.all(left);
   }
