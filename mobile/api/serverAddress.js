@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const ADDRESS = /^(https?:\/\/)?([^\s/?#@]+)(?:[/?#]\S*)?$/;
+const ADDRESS = /^(https?:\/\/)?((?:[^\s/?#@:]+|\[[\da-f:]+\])(?::\d+)?)(?:[/?#]\S*)?$/;
 
 /**
  * A server's origin from whatever was typed or pasted: a bare host, or any link into it. One spelling

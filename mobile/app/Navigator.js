@@ -41,12 +41,7 @@ const withSiteGate = ({ children }) => <SiteGate>{children}</SiteGate>;
 /** Holds one user's answers from the server, and goes with them. */
 function ServerData({ children }) {
   const [client] = useState(() => new QueryClient({ defaultOptions: QUERY_DEFAULTS }));
-  return (
-    <QueryClientProvider client={client}>
-      {children}
-      <DialogHost />
-    </QueryClientProvider>
-  );
+  return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
 }
 
 function OnlyScreen({ name, component }) {
@@ -111,6 +106,7 @@ export function Navigator() {
     <WorkspaceProvider key={token}>
       <ServerData>
         <SignedIn />
+        <DialogHost />
       </ServerData>
     </WorkspaceProvider>
   );

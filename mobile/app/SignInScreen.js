@@ -3,7 +3,7 @@ import { counted } from '@eqi/core/words';
 import { zodResolver } from '@hookform/resolvers/zod';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { createClient } from '../api/client.js';
 import { serverAddress } from '../api/serverAddress.js';
@@ -27,13 +27,21 @@ function UnsentWork() {
     queryKey: ['unsent-work'],
     queryFn: () => unsentWorkOnPhone(AsyncStorage),
   });
-  return data.map(({ server, user_id, display_name, count }) => (
-    <Notice
-      key={server + user_id}
-      tone="queued"
-      title={`${counted(count, 'record')} waiting on this phone`}
-      message={`${display_name} must sign in to send ${count === 1 ? 'it' : 'them'}.`}
-    />
+  return data.map(({ server, user_id, display_name, count, stopped }) => (
+    <Fragment key={server + user_id}>
+      {stopped.length > 0 && (
+        <Notice
+          tone="stop"
+          title={`Do not use ${stopped.join(', ')}`}
+          message="The stop-use report has not reached the server. Tag the machine out, and tell the supervisor in person."
+        />
+      )}
+      <Notice
+        tone="queued"
+        title={`${counted(count, 'record')} waiting on this phone`}
+        message={`${display_name} must sign in to send ${count === 1 ? 'it' : 'them'}.`}
+      />
+    </Fragment>
   ));
 }
 

@@ -1,7 +1,8 @@
+import { isStopUse } from '@eqi/core/faults';
 import { ACCOUNT } from './account.js';
 import { DRAFT } from './drafts.js';
 import { listKeys, readEntries } from './entries.js';
-import { groupUnsent, RECORD } from './records.js';
+import { groupUnsent, isUnsent, RECORD } from './records.js';
 
 const dataOf = (entries) => entries.map((entry) => entry.data).filter(Boolean);
 
@@ -27,7 +28,9 @@ export async function readWork(storage, isWanted = () => true) {
   );
 }
 
-/** Who has work waiting on this phone, and how much, for the Sign in screen. */
+const holdsStopUse = ({ steps }) => steps.some((step) => isUnsent(step) && isStopUse(step.body));
+
+/** Who has work waiting on this phone, how much, and which machines it stops, for the Sign in screen. */
 export async function unsentWorkOnPhone(storage) {
   return (await readWork(storage))
     .map(({ server, userId, account, records }) => ({
@@ -36,6 +39,7 @@ export async function unsentWorkOnPhone(storage) {
       display_name: account?.member.display_name ?? 'Another user',
       email: account?.member.email ?? '',
       count: groupUnsent(records).size,
+      stopped: [...new Set(records.filter(holdsStopUse).map(({ machine }) => machine.mgmt_no))],
     }))
     .filter((work) => work.count > 0);
 }

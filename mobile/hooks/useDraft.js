@@ -4,7 +4,7 @@ import { useWorkspace, useWorkspaceState } from '../context/WorkspaceContext.js'
 export const findDraft = (state, id) => state.drafts.find((draft) => draft.id === id);
 
 export const describeSaveFailure = (error) =>
-  `This could not be saved on the phone (${error.message}). Stay on this screen, free some space, and try again.`;
+  `Not saved on this phone. ${error.message}: free some space, and try again.`;
 
 /**
  * A draft that is saved at each change. `initial` stands in until the first one, so that merely opening a

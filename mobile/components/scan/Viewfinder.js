@@ -65,7 +65,7 @@ export function Viewfinder({ onPickByHand }) {
 }
 
 const styles = StyleSheet.create({
-  night: { flex: 1, backgroundColor: colors.night },
+  night: { flex: 1, overflow: 'hidden', backgroundColor: colors.night },
   aim: {
     position: 'absolute',
     inset: 0,
@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderColor: colors.onFill,
     borderRadius: 16,
+    boxShadow: `0 0 0 1000px ${colors.scrim}`,
   },
   guide: {
     ...layout.centredText,
