@@ -66,7 +66,7 @@ export function connectDatabase({ databaseUrl, databaseFile }) {
 }
 
 /** Connects, migrates and seeds the catalogue. Close it with `db.destroy()`. */
-export async function connectDatabase(config) {
+export async function prepareDatabase(config) {
   const db = connectDatabase(config);
   try {
     if (config.databaseUrl) {

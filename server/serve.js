@@ -1,6 +1,6 @@
 import { buildApp } from './app.js';
 import { localUrl } from './config.js';
-import { connectDatabase } from './database.js';
+import { prepareDatabase } from './database.js';
 import { webApps } from './webApps.js';
 
 const STOP_PATIENCE_MS = 25_000;
@@ -19,7 +19,7 @@ function explainListenError(error, { host, port }) {
 
 /** Serves the API and both apps. `stop` lets requests in flight finish, then closes the database. */
 export async function serve(config, clock) {
-  const db = await connectDatabase(config);
+  const db = await prepareDatabase(config);
   const app = buildApp({ db, config, clock, logger: LOGGER });
   app.register(webApps);
   try {

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { connectDatabase } from '../database.js';
+import { prepareDatabase } from '../database.js';
 
 /** Run from the wrong folder, a command would otherwise make an empty database and seem to succeed. */
 export function requireDatabase({ databaseUrl, databaseFile, dataDir }) {
@@ -11,7 +11,7 @@ export function requireDatabase({ databaseUrl, databaseFile, dataDir }) {
 
 export async function withDatabase(config, work) {
   requireDatabase(config);
-  const db = await connectDatabase(config);
+  const db = await prepareDatabase(config);
   try {
     return await work({ db, config });
   } finally {

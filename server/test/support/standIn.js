@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buildApp } from '../../app.js';
 import { readConfig } from '../../config.js';
-import { connectDatabase } from '../../database.js';
+import { prepareDatabase } from '../../database.js';
 import { createSetupLink } from '../../services/organizations.js';
 import { createScratchDatabase } from './databases.js';
 import { createSwitches, obeySwitches } from './switches.js';
@@ -33,7 +33,7 @@ export async function startStandIn({ now, env, extend, logger, onDisk } = {}) {
     ...(!onDisk && { databaseFile: ':memory:' }),
     passwordCost: { N: 16, r: 1, p: 1 },
   };
-  const context = { db: await connectDatabase(config), config, clock: createClock(now) };
+  const context = { db: await prepareDatabase(config), config, clock: createClock(now) };
 
   async function listen() {
     standIn.app = buildApp({ ...context, logger });
