@@ -1,6 +1,8 @@
 import { buildApps } from './lib/build.js';
 import { installPackages } from './lib/install.js';
+import { stopWithParent } from './lib/run.js';
 
+stopWithParent();
 installPackages();
 await buildApps();
 const { serveDemo } = await import('./demo/serveDemo.js');

@@ -14,9 +14,9 @@ export function installPackages() {
   // npm writes this file last, so without it an earlier install may have stopped half way.
   const reusable = readStamp('node_modules/.package-lock.json') !== null && builtFor === runtime;
   console.log(reusable ? 'Updating packages…' : 'Installing packages. This takes a few minutes, once…');
-  runNpm([...(reusable ? ['install', '--no-save'] : ['ci']), '--include=dev', '--no-audit', '--no-fund'], {
-    env: { EQI_SKIP_BUILD: '1' },
-  });
+  // Scripts run in the foreground, so that compiling the SQLite driver doesn't look like a hang.
+  const options = ['--include=dev', '--foreground-scripts', '--no-audit', '--no-fund'];
+  runNpm([...(reusable ? ['install', '--no-save'] : ['ci']), ...options], { env: { EQI_SKIP_BUILD: '1' } });
   writeStamp(RUNTIME_STAMP, runtime);
   writeStamp(LOCKFILE_STAMP, lockfile);
 }

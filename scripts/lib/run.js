@@ -32,3 +32,9 @@ export function runTool(workspace, name, args, env) {
   const { bin } = JSON.parse(readFileSync(manifest, 'utf8'));
   runNode([path.join(path.dirname(manifest), bin[name] ?? bin), ...args], { cwd: workspace, env });
 }
+
+/** npm passes a SIGTERM only to the shell between it and us. Some shells just end, leaving a server behind. */
+export function stopWithParent() {
+  const parent = process.ppid;
+  setInterval(() => process.ppid !== parent && process.kill(process.pid, 'SIGTERM'), 100).unref();
+}
