@@ -36,10 +36,10 @@ export function useFaultList(status) {
 
   if (status === 'open') return { faults: view.openFaults };
   const listed = query.data?.pages.flatMap((page) => page.items);
-  return { faults: listed?.filter((fault) => withLocalCopy(fault, view).status === status), query };
+  return { faults: listed?.filter((fault) => withLocalCopy(fault, view, fault.id).status === status), query };
 }
 
-function withLocalCopy(fetched, view, id = fetched.id) {
+function withLocalCopy(fetched, view, id) {
   const local = view.faultById(id);
   return fetched && local ? joinCopies(fetched, local) : (local ?? fetched);
 }

@@ -22,7 +22,8 @@ export function usePhotoSource({ id, uploaded }, { thumbnail }) {
   const { account, token } = useSession();
   const downloadedAt = useWorkspaceState((state) => state.link.downloadedAt);
   const [file, forgetFile] = useLocalFile(id);
-  const [failure, setFailure] = useState(null);
+  const [hasFailed, setFailed] = useState(false);
+  useEffect(() => setFailed(false), [downloadedAt]);
 
   const source = useMemo(() => {
     if (file !== null) return file && { uri: file.uri };
@@ -35,7 +36,6 @@ export function usePhotoSource({ id, uploaded }, { thumbnail }) {
   // The file goes once the server has the photo.
   if (file !== null) return { source, onError: forgetFile };
   if (!uploaded) return { lack: 'on_its_way' };
-  if (failure && failure.downloadedAt === downloadedAt)
-    return { lack: 'offline', retry: () => setFailure(null) };
-  return { source, onError: () => setFailure({ downloadedAt }) };
+  if (hasFailed) return { lack: 'offline', retry: () => setFailed(false) };
+  return { source, onError: () => setFailed(true) };
 }

@@ -12,7 +12,7 @@ export function DraftScreen({ form, children, ...props }) {
         <>
           <ErrorNotice error={saveError} />
           {/* The field itself may be scrolled out of sight. */}
-          <FieldError message={problem && 'Not sent: see the message in the form.'} />
+          <FieldError message={problem && `Not sent. ${problem.message}`} />
           <Button label={`Send ${draft.type}`} onPress={send} />
         </>
       }

@@ -46,5 +46,13 @@ export function PhotoStrip({ photoIds, photos = [], onRemove, children }) {
 
 const styles = StyleSheet.create({
   remove: { position: 'absolute', top: 0, right: 0, alignItems: 'flex-end', justifyContent: 'flex-start' },
-  cross: { margin: space.xs, padding: space.xs, borderRadius: 14, backgroundColor: colors.night },
+  cross: {
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    margin: space.xs,
+    borderRadius: 14,
+    backgroundColor: colors.night,
+  },
 });
