@@ -2,17 +2,16 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
 import { screenshot } from './support/browser.js';
+import { shown, tap } from './support/checklist.js';
 import { startProduct } from './support/product.js';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
-const press = (page, name) => button(page, name).click();
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 const textsOf = async (person, machine, kind = 'pre_use') =>
   (await person.get(`/machines/${machine.id}/checklist?kind=${kind}`)).map((item) => item.text);
 
 async function openMachine(page, machine) {
-  await press(page, 'Machines');
+  await tap(page, 'Machines');
   await page.getByRole('button', { name: machine.mgmt_no }).click();
 }
 
@@ -22,16 +21,16 @@ async function openItems(page, machine) {
 }
 
 async function save(page) {
-  await press(page, 'Save');
-  await shown(page, 'Saved').waitFor();
+  await tap(page, 'Save');
+  await shown(page, 'Saved', { exact: true }).waitFor();
 }
 
 test('check 1: a new mobile crane is listed, has a QR code that scans, and has the built-in items', async (t) => {
   const { world, openPhone } = await startProduct(t);
   const { page } = await openPhone({ as: world.admin });
 
-  await press(page, 'Machines');
-  await press(page, 'Add machine');
+  await tap(page, 'Machines');
+  await tap(page, 'Add machine');
   await page.getByRole('button', { name: 'Earthmoving' }).click();
   await screenshot(page, 'admin-type-families');
   await field(page, 'Search types').fill('mobile cranes');
@@ -46,18 +45,18 @@ test('check 1: a new mobile crane is listed, has a QR code that scans, and has t
   const [machine] = await world.admin.get(`/sites/${world.site.id}/machines`);
   const { name, items } = await world.admin.get(`/equipment-types/${machine.type_id}`);
   assert.equal(name, 'Mobile crane');
-  await press(page, 'Start checklist');
+  await tap(page, 'Start checklist');
   const preUse = items.filter((item) => item.kind === 'pre_use');
   await shown(page, `0 of ${preUse.length} answered`).waitFor();
   for (const [index, item] of preUse.entries()) await shown(page, `${index + 1}. ${item.text}`).waitFor();
-  await press(page, 'Back');
-  await press(page, 'Back');
+  await tap(page, 'Back');
+  await tap(page, 'Back');
   await page.getByRole('button', { name: 'MC-003 · Mobile crane' }).waitFor();
   await screenshot(page, 'admin-machines');
 
   const inspector = await openPhone({ as: world.inspector });
   await inspector.showLabel(label);
-  await press(inspector.page, 'Scan QR');
+  await tap(inspector.page, 'Scan QR');
   await shown(inspector.page, 'MC-003 · Mobile crane').waitFor();
 });
 
@@ -68,18 +67,18 @@ test('check 10: an item hidden for one machine is absent there, and stays on the
   const { page } = await openPhone({ as: world.admin, width: 320 });
 
   await openItems(page, changed);
-  await press(page, `Hide ${second}`);
+  await tap(page, `Hide ${second}`);
   await save(page);
   await screenshot(page, 'admin-items-320');
-  await press(page, 'Back');
-  await press(page, 'Start checklist');
+  await tap(page, 'Back');
+  await tap(page, 'Start checklist');
   await shown(page, `2. ${third}`).waitFor();
-  assert.equal(await page.getByText(second).filter({ visible: true }).count(), 0);
+  assert.equal(await shown(page, second).count(), 0);
 
-  await press(page, 'Back');
-  await press(page, 'Back');
+  await tap(page, 'Back');
+  await tap(page, 'Back');
   await page.getByRole('button', { name: other.mgmt_no }).click();
-  await press(page, 'Start checklist');
+  await tap(page, 'Start checklist');
   await shown(page, `2. ${second}`).waitFor();
 });
 
@@ -109,13 +108,13 @@ test('an item is dragged by finger, and one with limits is added', async (t) => 
   await touch('touchEnd');
   await shown(page, `3. ${first}`).waitFor();
 
-  await press(page, 'Add item');
+  await tap(page, 'Add item');
   await field(page, 'What to check').fill('Air pressure');
   await page.getByRole('radio', { name: 'A reading' }).click();
   await field(page, 'Unit').fill('MPa');
   await field(page, 'Lower limit').fill('0,5');
   await field(page, 'Upper limit').fill('1,250');
-  await press(page, 'Done');
+  await tap(page, 'Done');
   await page.getByText('1,250 could be read two ways').waitFor();
   await screenshot(page, 'admin-item-open');
   await field(page, 'Upper limit').fill('０.８');
@@ -136,7 +135,7 @@ test("a machine's photo is added and removed", async (t) => {
   const photoId = async () => (await world.admin.get(`/machines/${machine.id}`)).photo_id;
 
   const picture = sharp({ create: { width: 2000, height: 1000, channels: 3, background: '#d4a017' } });
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Library')]);
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Library')]);
   await chooser.setFiles({
     name: 'crane.jpg',
     mimeType: 'image/jpeg',
@@ -151,8 +150,8 @@ test("a machine's photo is added and removed", async (t) => {
   });
   assert.equal((await sharp(stored).metadata()).width, 1600);
 
-  await press(page, 'Remove photo 1');
-  await press(page, 'Remove photo');
+  await tap(page, 'Remove photo 1');
+  await tap(page, 'Remove photo');
   await save(page);
   assert.equal(await photoId(), null);
 });
@@ -162,29 +161,29 @@ test('a site is added, and someone invited to it sets a password from the copied
   const permissions = ['clipboard-read', 'clipboard-write'];
   const { page } = await openPhone({ as: world.admin, width: 320, height: 640, permissions });
 
-  await press(page, 'Sites');
-  await press(page, 'Add site');
+  await tap(page, 'Sites');
+  await tap(page, 'Add site');
   await field(page, 'Site name').fill('Harbour Works');
   await field(page, 'Time zone').fill('new');
   await screenshot(page, 'admin-site-320');
   await page.getByRole('button', { name: 'America/New_York' }).click();
-  await press(page, 'Save');
+  await tap(page, 'Save');
   await button(page, 'Harbour Works, America/New_York').waitFor();
-  await press(page, 'Back');
+  await tap(page, 'Back');
 
-  await press(page, 'Members');
-  await shown(page, "Phones can't use these links").waitFor();
+  await tap(page, 'Members');
+  await shown(page, "Phones can't use invitation links").waitFor();
   await screenshot(page, 'admin-members-320');
-  await press(page, 'Invite');
+  await tap(page, 'Invite');
   await field(page, 'Email').fill(' New.Starter@Example.com');
   await page.getByRole('checkbox', { name: 'Harbour Works' }).click();
   await screenshot(page, 'admin-invite-320');
-  await press(page, 'Send invitation');
-  await press(page, 'Copy link');
+  await tap(page, 'Send invitation');
+  await tap(page, 'Copy link');
   await button(page, 'Copied').waitFor();
   await screenshot(page, 'admin-link-320');
   const link = await page.evaluate(() => navigator.clipboard.readText());
-  await press(page, 'Done');
+  await tap(page, 'Done');
   await field(page, 'Search by name or email').fill('starter');
   await button(page, 'new.starter@example.com, Inspector, Invited').waitFor();
 
@@ -195,7 +194,7 @@ test('a site is added, and someone invited to it sets a password from the copied
     .getByLabel(/password/i)
     .first()
     .fill('a long password');
-  await press(invited, 'Set password');
+  await tap(invited, 'Set password');
   await invited.getByRole('link', { name: 'Open the phone app' }).waitFor();
   const { sites } = await world.anonymous.post('/auth/login', {
     email: 'new.starter@example.com',
@@ -205,4 +204,20 @@ test('a site is added, and someone invited to it sets a password from the copied
     sites.map((site) => site.name),
     ['Demo Site', 'Harbour Works'],
   );
+});
+
+test("the browser's Back button asks before typed text is lost", async (t) => {
+  const { world, openPhone } = await startProduct(t);
+  const machine = await world.addMachine();
+  const { page } = await openPhone({ as: world.admin });
+  await openMachine(page, machine);
+  await field(page, 'Name').fill('25 t rough terrain');
+
+  await page.goBack();
+  await tap(page, 'Keep editing');
+  assert.equal(await field(page, 'Name').inputValue(), '25 t rough terrain');
+  await tap(page, 'Back');
+  await tap(page, 'Discard');
+  await tap(page, 'Back');
+  await button(page, 'Scan QR').waitFor();
 });

@@ -28,8 +28,6 @@ function readLimits(item, context) {
 
 const formSchema = z.looseObject({ items: z.array(z.any().transform(readLimits)) }).pipe(machineItemsSchema);
 
-const fieldsOf = (index) => ['text', 'hint', 'unit', 'min', 'max'].map((name) => `items.${index}.${name}`);
-
 /** One checklist of one machine. One item is open at a time, and it must be right before anything else is done. */
 export function useItemEditor({ machineId, kind, items }) {
   const [openId, setOpenId] = useState(null);
@@ -41,17 +39,19 @@ export function useItemEditor({ machineId, kind, items }) {
       return api.put(`/machines/${machineId}/items`, values);
     },
   });
-  const { control, getValues, setValue, trigger } = editor.form;
+  const { control, getValues, handleSubmit, setValue } = editor.form;
   const { fields, append, move, remove } = useFieldArray({ control, name: 'items', keyName: 'key' });
 
   const indexOf = (id) => getValues('items').findIndex((item) => item.id === id);
 
   const afterClosing =
     (action) =>
-    async (...args) => {
-      if (openId && !(await trigger(fieldsOf(indexOf(openId)), { shouldFocus: true }))) return;
-      setOpenId(null);
-      action(...args);
+    (...args) => {
+      const proceed = () => {
+        setOpenId(null);
+        action(...args);
+      };
+      return openId ? handleSubmit(proceed)() : proceed();
     };
 
   function keepsOneVisible(id) {

@@ -112,6 +112,16 @@ test('an invitation is listed until it expires, and a new one replaces it', asyn
   assert.deepEqual(await admin.get('/invitations'), []);
 });
 
+test('an invitation is withdrawn by its own organisation only', async () => {
+  const [{ admin, anonymous, site }, other] = [await fresh(), await fresh()];
+  const email = 'mistyped@example.com';
+  const { code } = await admin.post('/invitations', { email, roles: ['admin'], site_ids: [site.id] });
+  await other.admin.post('/invitations/withdraw', { email });
+  assert.equal((await anonymous.post('/invitations/lookup', { code })).email, email);
+  await admin.post('/invitations/withdraw', { email });
+  await refused(anonymous.post('/invitations/lookup', { code }), 403, 'link_not_valid');
+});
+
 test("a new link resets a member's password and ends their sign-ins", async () => {
   const { admin, inspector } = await fresh();
   const { member } = await accept((await invite(admin, { email: inspector.email })).code);

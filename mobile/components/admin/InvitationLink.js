@@ -12,10 +12,11 @@ const MAIL_NOTICES = {
   off: { message: 'This server sends no mail. Pass the link on yourself.' },
 };
 
-function InvitationLink({ invitation: { link, mail, expires_at }, timeZone }) {
+function InvitationLink({ invitation: { email, link, mail, expires_at }, timeZone }) {
   const share = useMutation({ mutationFn: (started) => started });
   return (
     <>
+      <Text variant="label">{email}</Text>
       <Notice {...MAIL_NOTICES[mail]} />
       <Text selectable>{link}</Text>
       <Text variant="hint">
@@ -34,7 +35,7 @@ function InvitationLink({ invitation: { link, mail, expires_at }, timeZone }) {
 
 export const showInvitationLink = (invitation, timeZone) =>
   ask({
-    title: `Link for ${invitation.email}`,
+    title: 'Invitation link',
     content: () => <InvitationLink invitation={invitation} timeZone={timeZone} />,
     dismissLabel: 'Done',
   });

@@ -17,6 +17,6 @@ export function LinkWarning() {
   const { data } = useServerData('/auth/options', { isFixed: true });
   const problem = data && findProblem(data.public_url);
   return problem ? (
-    <Notice tone="warning" title="Phones can't use these links" message={`${problem} ${REMEDY}`} />
+    <Notice tone="warning" title="Phones can't use invitation links" message={`${problem} ${REMEDY}`} />
   ) : null;
 }

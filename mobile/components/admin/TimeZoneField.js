@@ -3,10 +3,12 @@ import { searchable } from '@eqi/core/text';
 import { useWatch } from 'react-hook-form';
 import { useNow } from '../../hooks/useNow.js';
 import { BoundField } from '../Form/TextField.js';
-import { Button } from '../ui/Button.js';
+import { ListRow } from '../ui/List.js';
 import { Text } from '../ui/Text.js';
 
 const MOST_MATCHES = 6;
+
+const cityOf = (name) => name.split('/').at(-1).replaceAll('_', ' ');
 
 function findMatches(typed) {
   const words = typed.trim().split(/\s+/).map(searchable);
@@ -39,10 +41,11 @@ export function TimeZoneField({ form }) {
         autoCorrect={false}
       />
       {matches.map((name) => (
-        <Button
+        <ListRow
           key={name}
-          label={`${name} · ${formatTime(now, name)}`}
-          variant="outline"
+          title={cityOf(name)}
+          subtitle={`${name} · ${formatTime(now, name)}`}
+          trailing={null}
           onPress={() => form.setValue('time_zone', name, { shouldDirty: true, shouldValidate: true })}
         />
       ))}
