@@ -3,6 +3,7 @@ import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresDialect, SqliteDialect, sql } from 'kysely';
 import pg from 'pg';
+import { statementNameOf } from './data/prepared.js';
 import { migrate } from './migrations/index.js';
 import { readBuiltInCatalogue, seedCatalogue } from './services/catalogue.js';
 
@@ -52,8 +53,16 @@ function sqliteDialect(file) {
   return new SqliteDialect({ database: forKysely(sqlite) });
 }
 
+/** Kysely names no statement, and PostgreSQL plans an unnamed one afresh each time. */
+class NamingClient extends pg.Client {
+  query(text, ...rest) {
+    const name = statementNameOf(text);
+    return super.query(name ? { name, text } : text, ...rest);
+  }
+}
+
 function postgresDialect(connectionString) {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000, Client: NamingClient });
   // A lost connection fails the request that uses it. Unheard, its event would end the process.
   const ignore = () => {};
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));

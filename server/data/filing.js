@@ -1,31 +1,35 @@
 import { sql } from 'kysely';
+import { prepared } from './prepared.js';
 
-/**
- * In one round trip, all that filing a record needs to know: the machine, the site that the record
- * names, whether the machine was ever there, and its open reports. `seen` is set when the inspection,
- * any of the reports, or anything that names them has already arrived.
- */
-export async function readFilingContext(db, { machine_id, site_id }, inspectionId = null, reportIds = []) {
-  const ids = sql.join(reportIds.length > 0 ? reportIds : [null]);
-  const { rows } = await sql`
+const readContext = prepared(
+  (db, { machine_id, site_id, inspectionId, reportId }) => sql`
     select machines.org_id, machines.site_id, mgmt_no, machines.name, sites.time_zone,
       exists (select 1 from machine_stays where machine_id = machines.id and site_id = sites.id) as stayed,
-      exists (select 1 from inspections where id = ${inspectionId})
-        or exists (select 1 from reports where inspection_id = ${inspectionId})
-        or exists (select 1 from reports where id in (${ids}))
-        or exists (select 1 from reports where fault_id in (${ids}))
-        or exists (select 1 from photos where owner_id in (${ids})) as seen,
+      exists (select 1 from reports where inspection_id = ${inspectionId})
+        or exists (select 1 from reports where id = ${reportId})
+        or exists (select 1 from reports where fault_id = ${reportId})
+        or exists (select 1 from photos where owner_id = ${reportId})
+        or exists (select 1 from inspections where id = ${inspectionId}) as seen,
       item_id, item_text, reported_at
     from machines
     left join sites on sites.id = ${site_id} and sites.org_id = machines.org_id
     left join reports on reports.machine_id = machines.id and state = 'open'
-    where machines.id = ${machine_id}`.execute(db);
+    where machines.id = ${machine_id}`,
+);
+
+/**
+ * In one round trip, all that filing a record needs to know: the machine, the site that the record
+ * names, whether the machine was ever there, and its open reports. `seen` is set when the inspection,
+ * the report, or anything that names either has already arrived.
+ */
+export async function readFilingContext(db, { machine_id, site_id }, inspectionId = '', reportId = '') {
+  const rows = await readContext(db, { machine_id, site_id, inspectionId, reportId });
   if (rows.length === 0) return {};
-  const [{ org_id, mgmt_no, name, time_zone, stayed, seen, ...machine }] = rows;
+  const [{ org_id, mgmt_no, name, time_zone, stayed, seen, site_id: presentSiteId }] = rows;
   return {
-    machine: { org_id, site_id: machine.site_id, mgmt_no, name },
+    machine: { org_id, site_id: presentSiteId, mgmt_no, name },
     timeZone: time_zone,
-    wasAtSite: Boolean(stayed) || machine.site_id === site_id,
+    wasAtSite: Boolean(stayed) || presentSiteId === site_id,
     seen: Boolean(seen),
     openReports: rows.filter((row) => row.item_text !== null),
   };

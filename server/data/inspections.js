@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { newestFirst, toPage } from './paging.js';
+import { preparedInsert } from './prepared.js';
 import { equalsUnindexed, rowCodec } from './rows.js';
 
 const { toRow, all, first } = rowCodec({
@@ -104,7 +105,9 @@ export async function pageInspections(db, site, page) {
   return toPage(rows, page.limit, (last) => ({ time: last.performed_at, id: last.id }));
 }
 
-export const insertInspection = (db, record) => db.insertInto('inspections').values(toRow(record)).execute();
+const insertRow = preparedInsert('inspections');
+
+export const insertInspection = (db, record) => insertRow(db, toRow(record));
 
 export const updateInspection = (db, id, changes) =>
   db.updateTable('inspections').set(toRow(changes)).where('id', '=', id).execute();

@@ -1,7 +1,8 @@
 import { comparable, sortedBy } from '@eqi/core/text';
+import { prepared } from './prepared.js';
 import { lockRow, rowCodec } from './rows.js';
 
-const { toRow, all, first } = rowCodec({ flags: ['active'], json: ['roles', 'site_ids'] });
+const { toRow, fromRow, all, first } = rowCodec({ flags: ['active'], json: ['roles', 'site_ids'] });
 
 const COLUMNS = ['members.user_id', 'org_id', 'email', 'display_name', 'roles', 'site_ids', 'active'];
 
@@ -15,14 +16,15 @@ export const findPasswordHash = async (db, userId) =>
   (await db.selectFrom('members').select('password_hash').where('user_id', '=', userId).executeTakeFirst())
     .password_hash;
 
+const readByToken = prepared((db, { tokenHash }) =>
+  members(db)
+    .innerJoin('tokens', 'tokens.user_id', 'members.user_id')
+    .select('last_used_at')
+    .where('token_hash', '=', tokenHash),
+);
+
 /** The member who holds a token, with the token's `last_used_at`. */
-export const findMemberByToken = (db, tokenHash) =>
-  first(
-    members(db)
-      .innerJoin('tokens', 'tokens.user_id', 'members.user_id')
-      .select('last_used_at')
-      .where('token_hash', '=', tokenHash),
-  );
+export const findMemberByToken = async (db, tokenHash) => fromRow((await readByToken(db, { tokenHash }))[0]);
 
 export async function listMembers(db, orgId) {
   const found = await all(members(db).where('org_id', '=', orgId).orderBy('email'));

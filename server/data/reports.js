@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { preparedInsert } from './prepared.js';
 import { rowCodec } from './rows.js';
 
 const { toRow, all } = rowCodec({ json: ['photo_ids'] });
@@ -16,7 +17,9 @@ export const locateFault = (db, id) =>
     .where((eb) => eb('id', '=', id).or('fault_id', '=', id))
     .executeTakeFirst();
 
-export const insertReports = (db, reports) => db.insertInto('reports').values(reports.map(toRow)).execute();
+const insertRow = preparedInsert('reports');
+
+export const insertReport = (db, report) => insertRow(db, toRow(report));
 
 /** Gives everything of one fault to another. */
 export async function moveFault(trx, fromId, toId) {

@@ -4,7 +4,7 @@ import { assembleFault } from '../data/faults.js';
 import { readFilingContext } from '../data/filing.js';
 import { findCounting, findInspection, insertInspection, updateInspection } from '../data/inspections.js';
 import { withMachineLock } from '../data/machines.js';
-import { findReports, insertReports } from '../data/reports.js';
+import { findReports, insertReport } from '../data/reports.js';
 import { retryOnDuplicate } from '../data/rows.js';
 import { ApiError } from '../errors.js';
 import {
@@ -20,11 +20,9 @@ import { fileCarriedReports, toReportRow } from './reports.js';
 
 const isSameSheet = (a, b) => a.machine_id === b.machine_id && a.site_id === b.site_id && a.kind === b.kind;
 
-/** Whether an inspection names nothing outside itself. */
-const standsAlone = (sent, reportIds) =>
-  !sent.supersedes_id &&
-  reportIds.length === sent.faults.length &&
-  sent.faults.every((report) => !report.repeats_id);
+/** Whether an inspection has at most one report, and names nothing outside itself. */
+const standsAlone = ({ supersedes_id, faults }, reportIds) =>
+  !supersedes_id && faults.length <= 1 && reportIds.length === faults.length && !faults[0]?.repeats_id;
 
 /** The morning's common case, with no lock and no further read: the unique indexes catch any race. */
 async function storeNew(db, record, reports, machine) {
@@ -33,11 +31,10 @@ async function storeNew(db, record, reports, machine) {
   } else {
     await db.transaction().execute(async (trx) => {
       await insertInspection(trx, record);
-      await insertReports(trx, reports);
+      await insertReport(trx, reports[0]);
     });
   }
   const faults = reports.map((report) => assembleFault(machine, [report]));
-  faults.sort((a, b) => (a.id < b.id ? -1 : 1));
   return withFaults({ ...record, machine: { mgmt_no: machine.mgmt_no, name: machine.name } }, faults);
 }
 
@@ -110,7 +107,7 @@ async function storeUnderLock(trx, member, sent, fresh, reports) {
 export async function saveInspection({ db, clock }, member, id, sent) {
   const now = timestamp(clock);
   const reportIds = reportIdsIn(sent);
-  const filing = await readFilingContext(db, sent, id, reportIds);
+  const filing = await readFilingContext(db, sent, id, reportIds[0]);
   requireFilingPlace(member, filing);
   requireAnySite(member, [sent.site_id]);
   const place = { machine_id: sent.machine_id, site_id: sent.site_id, inspection_id: id };

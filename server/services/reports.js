@@ -5,7 +5,7 @@ import { listCorrections } from '../data/corrections.js';
 import { findFault } from '../data/faults.js';
 import { readFilingContext } from '../data/filing.js';
 import { withMachineLock } from '../data/machines.js';
-import { advanceReports, findReports, insertReports, locateFault, moveFault } from '../data/reports.js';
+import { advanceReports, findReports, insertReport, locateFault, moveFault } from '../data/reports.js';
 import { retryOnDuplicate } from '../data/rows.js';
 import { ApiError } from '../errors.js';
 import { requireAnySite, requireFilingPlace } from './reach.js';
@@ -48,7 +48,7 @@ async function fileReport(trx, row, repeatsId) {
   const isEarlyKin = early?.machine_id === row.machine_id;
   if (early && !isEarlyKin) await moveFault(trx, row.id, early.id);
   const fault_id = await chooseFault(trx, row, repeatsId);
-  await insertReports(trx, [{ ...row, fault_id }]);
+  await insertReport(trx, { ...row, fault_id });
   if (!early && fault_id === row.id) return;
   if (isEarlyKin) await moveFault(trx, row.id, fault_id);
   for (const { covers } of await listCorrections(trx, [fault_id])) {

@@ -33,6 +33,14 @@ test('check 5: an NG opens a fault and stops the machine, and the reply is what 
   assert.equal(await statusOf(machine), 'out_of_service');
 });
 
+test('the reply to a new inspection with no fault, or one, is what was stored', async () => {
+  const { inspect, inspector } = await fresh();
+  for (const sent of [{ kind: 'monthly' }, { faults: [aReport({ photo_ids: [randomUUID()] })] }]) {
+    const saved = await inspect({ ...sent, submitted_at: '2027-01-06T16:30:00+09:00' });
+    assert.deepEqual(await inspector.get(`/inspections/${saved.id}`), saved);
+  }
+});
+
 test('a repeat changes nothing; other content needs a higher revision, which a submitted record refuses', async () => {
   const { inspect, admin } = await fresh();
   const sent = { revision: 2, faults: [aReport()] };
