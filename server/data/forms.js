@@ -19,22 +19,35 @@ const machineIdsOf = (db, siteId) =>
     .where('site_id', '=', siteId)
     .union(db.selectFrom('machines').select('id as machine_id').where('site_id', '=', siteId));
 
-/** Every machine that was ever at the site, and those machines' rows in the tables of their history. */
-export async function readMachineHistories(db, siteId) {
-  const rowsOf = (table, order) =>
-    all(db.selectFrom(table).selectAll().where('machine_id', 'in', machineIdsOf(db, siteId)).orderBy(order));
+/** The faults that began before `end`, or belong to an inspection that did, and still stood at `start`. */
+const faultIdsOf = (db, { siteId, start, end }) =>
+  db
+    .selectFrom('reports')
+    .leftJoin('inspections', 'inspections.id', 'reports.inspection_id')
+    .leftJoin('corrections', 'corrections.fault_id', 'reports.fault_id')
+    .select('reports.fault_id')
+    .where('reports.machine_id', 'in', machineIdsOf(db, siteId))
+    .where((eb) => eb('reported_at', '<', end).or('performed_at', '<', end))
+    .where((eb) => eb('state', '=', 'open').or('reported_at', '>=', start).or('corrected_at', '>=', start));
+
+/** Every machine that was ever at the site, with their stays, and their faults between two times. */
+export async function readMachineHistories(db, window) {
+  const machineIds = machineIdsOf(db, window.siteId);
+  const rowsOf = (table, column, ids, order) =>
+    all(db.selectFrom(table).selectAll().where(column, 'in', ids).orderBy(order));
+  const ofFaults = (table, order) => rowsOf(table, 'fault_id', faultIdsOf(db, window), order);
   return {
     machines: await db
       .selectFrom('machines')
       .innerJoin('equipment_types', 'equipment_types.id', 'machines.type_id')
       .select(['machines.id', 'site_id', 'machines.name', 'mgmt_no', 'owner', 'qr_code', 'retired'])
       .select('equipment_types.name as type_name')
-      .where('machines.id', 'in', machineIdsOf(db, siteId))
+      .where('machines.id', 'in', machineIds)
       .execute(),
-    stays: await rowsOf('machine_stays', 'began_at'),
-    reports: await rowsOf('reports', 'reported_at'),
-    corrections: await rowsOf('corrections', 'received_at'),
-    closures: await rowsOf('closures', 'closed_at'),
+    stays: await rowsOf('machine_stays', 'machine_id', machineIds, 'began_at'),
+    reports: await ofFaults('reports', 'reported_at'),
+    corrections: await ofFaults('corrections', 'received_at'),
+    closures: await ofFaults('closures', 'closed_at'),
   };
 }
 

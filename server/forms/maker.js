@@ -11,7 +11,8 @@ import { ApiError } from '../errors.js';
 
 const PROGRAM = new URL('./process.js', import.meta.url);
 const MEMORY_LIMITS = ['--max-old-space-size=256', '--max-semi-space-size=8'];
-const MAX_AT_ONCE = 2;
+// Two large forms at once take the server and its processes past 500 MB.
+const MAX_AT_ONCE = 1;
 const MAX_WAITING = 10;
 const MAX_RUNNING_MS = 15 * 60 * 1000;
 

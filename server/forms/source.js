@@ -25,17 +25,22 @@ export async function openSource(db, request) {
   const { site, from, to, printedAt } = request;
   const zone = site.time_zone;
   const today = dayOf(printedAt, zone);
-  const machines = buildHistories(await readMachineHistories(db, site.id), site);
-  const machineById = new Map(machines.map((machine) => [machine.id, machine]));
   const instantAfter = (day, days) => startOfDay(addDays(day, days), zone);
+  const windowAround = (span) => ({
+    siteId: site.id,
+    start: instantAfter(span.from, -ZONE_SLACK_DAYS),
+    end: instantAfter(span.to, 1 + ZONE_SLACK_DAYS),
+  });
+  // From the first of the month, as a monthly correction copy may keep the faults of its original.
+  const histories = await readMachineHistories(db, windowAround({ from: `${from.slice(0, 7)}-01`, to }));
+  const machines = buildHistories(histories, site);
+  const machineById = new Map(machines.map((machine) => [machine.id, machine]));
   const dayFor = ({ kind, period, performed_at }) =>
     kind === 'monthly' ? clamp(dayOf(performed_at, zone), wholeMonth(period)) : period;
   const complete = (row) => row && { ...row, day: dayFor(row), machine: machineById.get(row.machine_id) };
 
   async function* inspections(span, filter) {
-    const start = instantAfter(span.from, -ZONE_SLACK_DAYS);
-    const end = instantAfter(span.to, 1 + ZONE_SLACK_DAYS);
-    for await (const row of streamInspections(db, { siteId: site.id, start, end, ...filter })) {
+    for await (const row of streamInspections(db, { ...windowAround(span), ...filter })) {
       const inspection = complete(row);
       if (includesDay(span, inspection.day)) yield inspection;
     }

@@ -40,7 +40,7 @@ test('a form may cover 366 days, and with no days covers the month so far', asyn
   assert.equal(headers['content-disposition'], 'attachment; filename="monthly_2027-01-01_2027-01-06.pdf"');
 });
 
-test('past twelve forms at once the next is refused, and cancelled ones give up their places', async () => {
+test('with ten forms waiting the next is refused, and cancelled ones give up their places', async () => {
   const cancel = new AbortController();
   setMaxListeners(0, cancel.signal);
   const asked = Array.from({ length: 20 }, () => ask('machines.csv', {}, { signal: cancel.signal }));
