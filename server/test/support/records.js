@@ -52,3 +52,10 @@ export function aPhotoForm(bytes, fields) {
   form.append('file', new Blob([bytes], { type: 'image/jpeg' }), 'photo.jpg');
   return form;
 }
+
+/** Submits an inspection made `ago` milliseconds before the real time. Gives the record, with the `body` sent. */
+export async function submitAs(person, machine, { ago = 0, ...fields } = {}) {
+  const performed_at = new Date(Date.now() - ago).toISOString();
+  const body = anInspection(machine, { performed_at, submitted_at: performed_at, ...fields });
+  return { body, ...(await person.put(`/inspections/${randomUUID()}`, body)) };
+}
