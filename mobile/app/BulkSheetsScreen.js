@@ -1,3 +1,4 @@
+import { needsOwnAnswer } from '@eqi/core/bulk';
 import { formatPeriod } from '@eqi/core/periods';
 import { findBlockedItems, periodOfSheet } from '@eqi/core/sheet';
 import { KIND_NAMES } from '@eqi/core/words';
@@ -19,6 +20,18 @@ import { layout } from '../styles/theme.js';
 
 const TITLE = 'Bulk check';
 
+/** What "All OK" stands for, so that nobody signs for items unread. */
+function ItemsCovered({ sheets }) {
+  const items = sheets.flatMap((sheet) => sheet.items).filter((item) => !needsOwnAnswer(item, []));
+  return (
+    <View>
+      {[...new Set(items.map((item) => item.text))].map((text) => (
+        <Text key={text}>{`• ${text}`}</Text>
+      ))}
+    </View>
+  );
+}
+
 function Header({ sheets, canPassAll, onPassAll }) {
   const zone = useSiteView().site.time_zone;
   const member = useMember();
@@ -28,6 +41,7 @@ function Header({ sheets, canPassAll, onPassAll }) {
     <>
       <Card heading={sheets[0].machine.type_name}>
         <Text variant="hint">{[KIND_NAMES.pre_use, formatPeriod(day), member.display_name].join(' · ')}</Text>
+        <ItemsCovered sheets={sheets} />
         <Button
           label="All OK"
           icon="checkmark-done"

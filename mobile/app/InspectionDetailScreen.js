@@ -43,7 +43,7 @@ function EditButton({ id }) {
   return <Button label="Edit and resubmit" icon="create" busy={isBusy} onPress={edit} />;
 }
 
-function Inspection({ query, notice, onDecided }) {
+function Inspection({ query, notice, isNext, onDecided }) {
   const navigation = useNavigation();
   const member = useMember();
   const inspection = query.data;
@@ -95,7 +95,13 @@ function Inspection({ query, notice, onDecided }) {
     if (mayReview && pending) {
       const onReturn = () => write('reason');
       return (
-        <Decision inspection={inspection} approve={approve} onApproved={onDecided} onReturn={onReturn} />
+        <Decision
+          inspection={inspection}
+          approve={approve}
+          isNext={isNext}
+          onApproved={onDecided}
+          onReturn={onReturn}
+        />
       );
     }
     return mayEdit && <EditButton id={id} />;
@@ -122,17 +128,9 @@ function Inspection({ query, notice, onDecided }) {
         shown={answers ? 'This is the phone’s copy.' : 'Its answers are not on this phone.'}
       />
       {answers ? <InspectionFaults inspection={inspection} /> : !query.error && <Loading />}
-      {guidance || mayReview ? (
+      {guidance ? (
         <Card heading="Guidance">
-          {guidance ? <Text>{guidance}</Text> : null}
-          {mayReview && (
-            <Button
-              label={guidance ? 'Edit guidance' : 'Add guidance'}
-              variant="outline"
-              disabled={writing !== null}
-              onPress={() => write('guidance')}
-            />
-          )}
+          <Text>{guidance}</Text>
         </Card>
       ) : null}
       {answers ? (
@@ -140,6 +138,14 @@ function Inspection({ query, notice, onDecided }) {
           <Answers answers={answers} />
         </Card>
       ) : null}
+      {mayReview && (
+        <Button
+          label={guidance ? 'Edit guidance' : 'Add guidance'}
+          variant="outline"
+          disabled={writing !== null}
+          onPress={() => write('guidance')}
+        />
+      )}
       <Trail trail={inspection.trail} timeZone={timeZone} />
     </Screen>
   );
@@ -170,10 +176,19 @@ export function InspectionDetailScreen({ navigation, route }) {
     else navigation.goBack();
   }
 
+  const isNext = decided !== null && decided.id !== inspectionId;
   const outcome =
     decided && `${decided.machine.mgmt_no} ${INSPECTION_STATUS_NAMES[decided.status].toLowerCase()}`;
   const notice = decided && (
-    <Notice bar tone="ok" title={decided.id === inspectionId ? outcome : `${outcome}. This is the next.`} />
+    <Notice bar tone="ok" title={isNext ? `${outcome}. This is the next.` : outcome} />
   );
-  return <LoadedInspection key={inspectionId} id={inspectionId} notice={notice} onDecided={onDecided} />;
+  return (
+    <LoadedInspection
+      key={inspectionId}
+      id={inspectionId}
+      notice={notice}
+      isNext={isNext}
+      onDecided={onDecided}
+    />
+  );
 }

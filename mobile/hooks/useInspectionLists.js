@@ -1,9 +1,9 @@
 import { sortedBy } from '@eqi/core/text';
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useSession } from '../context/SessionContext.js';
-import { useSiteView } from '../context/WorkspaceContext.js';
+import { useSiteView, useWorkspace } from '../context/WorkspaceContext.js';
 import { laterOf } from '../sync/inspectionOverlay.js';
 
 export const INSPECTION_LISTS = ['inspections'];
@@ -28,7 +28,10 @@ function usePages(queryFor) {
 }
 
 export function useApprovalQueue() {
+  const workspace = useWorkspace();
   const query = usePages(approvalQueueQuery);
+  // So that Home's count agrees with the list.
+  useFocusEffect(useCallback(() => void workspace.refresh(), [workspace]));
   return { query, rows: useMemo(() => rowsOf(query.data), [query.data]) };
 }
 

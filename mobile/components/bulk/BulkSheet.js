@@ -90,7 +90,14 @@ export const BulkSheet = memo(function BulkSheet({ stored, register, onPlaced })
         <Notice tone="warning" message={`${rival.inspector_name} has checked it in the meantime.`} />
       ) : null}
       {isOpen || rival ? <LeaveOut actions={actions} /> : null}
-      <SheetItems sheet={sheet} flagged={flagged} actions={actions} shows={shows} onPlaced={place} />
+      <SheetItems
+        sheet={sheet}
+        flagged={flagged}
+        actions={actions}
+        shows={shows}
+        caption={sheet.machine.mgmt_no}
+        onPlaced={place}
+      />
     </View>
   );
 });

@@ -40,7 +40,7 @@ function Reminder({ message }) {
 
 /** One line of the sheet. It shows its problem only when `flagged`: after Submit, or after a bad reading. */
 export const ChecklistItem = memo(function ChecklistItem(props) {
-  const { number, item, answer, report, openFaults, flagged, actions, onPlaced } = props;
+  const { caption, number, item, answer, report, openFaults, flagged, actions, onPlaced } = props;
   const input = useRef(null);
   const problem = flagged ? findItemProblem(item, answer, report) : null;
   const isOnItem = problem?.field === 'result' || problem?.field === 'reading';
@@ -60,6 +60,11 @@ export const ChecklistItem = memo(function ChecklistItem(props) {
       style={[styles.card, answer.result === 'ng' && styles.ng, problem && styles.blocked]}
     >
       <View>
+        {caption ? (
+          <Text variant="caption" color={colors.primary}>
+            {caption}
+          </Text>
+        ) : null}
         <Text variant="strong">{`${number}. ${item.text}`}</Text>
         {item.hint ? <Text variant="hint">{item.hint}</Text> : null}
         {limits ? <Text variant="caption">{`Limits: ${limits}`}</Text> : null}

@@ -19,8 +19,11 @@ function useOpenFaultsByItem(sheet) {
   }, [view, id, machine_id, filed_reports]);
 }
 
-/** The rows of a sheet, from `useSheet`. A tap redraws only its own row. `shows(item, openFaults)` picks some. */
-export function SheetItems({ sheet, flagged, actions, shows, onPlaced }) {
+/**
+ * The rows of a sheet, from `useSheet`. A tap redraws only its own row.
+ * Among other machines' rows, `shows(item, openFaults)` picks some and `caption` says whose they are.
+ */
+export function SheetItems({ sheet, flagged, actions, shows, caption, onPlaced }) {
   const faultsByItem = useOpenFaultsByItem(sheet);
   return sheet.items.map((item, index) => {
     const openFaults = faultsByItem.get(item.id) ?? NO_FAULTS;
@@ -28,6 +31,7 @@ export function SheetItems({ sheet, flagged, actions, shows, onPlaced }) {
     return (
       <ChecklistItem
         key={item.id}
+        caption={caption}
         number={index + 1}
         item={item}
         answer={answerOf(sheet, item)}

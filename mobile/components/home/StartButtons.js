@@ -44,8 +44,6 @@ export function StartButtons() {
         <StartTile label="Pick machine" icon="list" screen="MachinePicker" />
         <StartTile label="Favourites" icon="star" screen="Favorites" />
         <StartTile label="From history" icon="time" screen="FromHistory" />
-      </View>
-      <View style={styles.tiles}>
         <StartTile label="Bulk check" icon="checkmark-done" screen="BulkCheck" style={styles.half} />
         <StartTile
           label="Read NFC"

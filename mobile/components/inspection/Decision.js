@@ -11,10 +11,10 @@ import { Text } from '../ui/Text.js';
 // The second half of a double tap must not approve the record that the first half opened.
 const SETTLING_MS = 600;
 
-/** Return and Approve, for an inspection that waits for one of them. `approve` is from `useReview`. */
-export function Decision({ inspection, approve, onApproved, onReturn }) {
+/** Return and Approve. `approve` is from `useReview`, and `isNext` says that the last decision opened this one. */
+export function Decision({ inspection, approve, isNext, onApproved, onReturn }) {
   const isOwn = isOwnInspection(useMember(), inspection);
-  const [hasSettled, setSettled] = useState(false);
+  const [hasSettled, setSettled] = useState(!isNext);
   const isSending = useRef(false);
   useEffect(() => {
     const timer = setTimeout(() => setSettled(true), SETTLING_MS);
