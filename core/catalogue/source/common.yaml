@@ -1,12 +1,12 @@
 # Items and groups that more than one family uses. docs/catalogue-editing.md explains the format.
 
 # Engines, batteries and air
-engine-fluids: Engine oil and coolant levels | Both between the marks, checked cold on level ground
+engine-fluids: Engine oil and coolant levels | Both between the marks, checked cold on level ground. Never open a hot radiator
 fuel-leaks!: Fuel tank and lines | Cap on; no drips, wet joints or smell of fuel
 diesel: [engine-fluids, fuel-leaks]
 small-engine!: Engine, if fitted | Oil at the mark; no fuel leak; cap tight; exhaust guard on; sited in open air
 engine-stop!: Stop switch | Stops the engine or motor at once
-power-unit!: Engine or battery | Oil and coolant at the marks, or battery charged with sound cables; nothing leaking
+power-unit!: Engine or battery | No fuel or battery leak and no bare cable; oil and coolant topped up cold, or battery charged
 traction-battery: Battery and charging lead | Charged and held down; no leaks or bare wires; charger unplugged and stowed
 air-hose!: Air hose and couplings | No cuts or bulges; couplings pinned or clipped, with whip checks fitted | 1926.302(b)
 dash: Gauges and warning lamps | Lamps light at key-on and go out once running; gauges read normal
@@ -19,9 +19,9 @@ small-engine-service: Engine upkeep, if fitted | Air filter clean; starter cord 
 battery-bank: Drive batteries, if fitted | No swelling or corrosion; wet cells topped up; charger cuts off when full
 
 # Hydraulics, structure and running gear
-hydraulics!: Hydraulic system | Oil at the mark; hoses and cylinders dry, with no bulges or wire showing
-attachment-hoses!: Hydraulic hoses and couplers | Fully connected and dry; no bulges or wire showing; clear of pinch points
-hydraulics-monthly!: Hydraulics under full pressure | No weeping hoses, valves or seals; rods unscored; oil clear. Never feel for leaks by hand
+hydraulics!: Hydraulic system | Oil shows in the gauge; no drips, bulging hoses or wire showing. Never feel for leaks by hand
+attachment-hoses!: Hydraulic hoses and couplers | Fully connected and clear of pinch points; no drips, bulges or wire showing
+hydraulics-monthly: Hydraulics under full pressure | No weeping hoses, valves or seals; rods unscored; oil clear. Never feel for leaks by hand
 frame!: Frame and welds | Cleaned and seen in good light, with no cracks, bends, deep rust or missing bolts
 tracks: Tracks and undercarriage | Even tension; no loose shoes, deep cuts or leaking rollers; not packed with spoil
 tracks-monthly: Sprockets, idlers and final drives | Wear and track sag within the maker's limits; bolts tight; drives not leaking
@@ -31,8 +31,8 @@ wheels-monthly!: Wheel nuts and rims | Nuts at the maker's torque; no cracked ri
 tyre-pressure: Lowest tyre pressure | Measured cold; matches the maker's figure for that axle | = kPa
 tread: Shallowest tyre tread | Measured on the most worn tyre; above the road limit where you work | = mm
 towing!: Tow hitch, if towed | Coupling locks; breakaway cable, tyres and lamps sound; chocked or braked when parked
-slew-ring!: Slew ring | Bolts all present and tight; greased; no knocking or rocking past the maker's limit
-articulation!: Centre pivot | Pins and steering rams secure; lock bar stowed for work; nothing in the crush zone
+slew-ring!: Slew ring | Bolts all present and tight; no cracks, knocking or rocking past the maker's limit
+articulation!: Centre pivot | Seen with the engine off, pins and steering rams are secure; the lock bar is stowed for work
 outriggers!: Outriggers or stabilisers | Set as the chart requires, on pads and firm ground; pinned or locked; not sinking
 
 # Driving position
@@ -41,20 +41,20 @@ view: Windows, mirrors and cameras | Those fitted are clean, unbroken and set to
 rops!: Rollover frame or cab | Upright and locked; no cracks, bends, drilled holes or missing bolts
 seat-belt!: Seat belt | Webbing uncut; buckle latches and holds a sharp tug; seat locks in place
 lights: Lights and beacon | Every lamp and indicator fitted is clean and works
-horn!: Horn and reversing alarm | Horn, and the alarm where fitted, can be heard above site noise
-brakes!: Brakes and drive | Clutch or drive takes up smoothly; brakes stop it straight; the parking brake holds
+horn!: Horn and reversing alarm | Heard above site noise; with no alarm and a blocked rear view, a signaller guides reversing
+brakes!: Brakes and drive | At walking pace in a clear area, the drive takes up smoothly and brakes stop it straight; parking brake holds
 steering!: Steering | Turns smoothly both ways with no slack, sticking or knocking
 track-drive!: Travel drive and brakes | Drives and steers both ways; stops and holds when the levers are released
 brakes-monthly!: Brake holding test | Every brake fitted passes the maker's test; no leaks or worn-out linings
 clutch: Clutch or travel drive | Takes up smoothly both ways with no slip; does not creep in neutral
 steering-monthly!: Steering linkage | Joints, rams and pins tight and secured; free play within the maker's limit
-controls-monthly!: Control levers and pedals | Labelled; little free play; each gives the marked motion and returns to neutral
+controls-monthly!: Control response | Each control gives the marked motion and returns to neutral without sticking
 cab-extinguisher: Fire extinguisher on board | In its bracket, charged, pinned and in date
 
 # Guards and controls
 guards!: Guards over moving parts | All fixed in place; no belt, chain, gear or shaft can be touched
 emergency-stop!: Emergency stop | Each button stops all motion, and nothing restarts until it is reset
-remote!: Remote control, if fitted | Undamaged and charged; motions match the labels; its stop button halts everything
+remote!: Remote control, if fitted | Case unbroken; motions match the labels and stop on release; its stop button halts everything
 isolator!: Isolator | Cuts all power and can be padlocked off
 labels: Plates and warning labels | Rating plate, control markings and warnings are all present and readable
 power-lines!: Overhead lines | None within reach, or confirmed dead, or kept at the planned distance by barriers
@@ -70,9 +70,9 @@ wiring: Wiring and control box | Cables unchafed and glanded; box shut and dry; 
 examination!: Statutory examination | The report or certificate that local law requires is in date, with its defects put right | LOLER 9(3)
 rating!: Load rating mark | Working load limit is readable and covers the planned load
 hook!: Hook and latch | No cracks, spreading, twist, heavy wear, heat or chemical marks; latch springs shut
-wire-rope!: Wire rope | No kinks, crushing, birdcaging, broken strands, heavy rust or burns; ends secure
-rope-diameter: Rope diameter at its most worn point | Measured across the crowns; above the discard size for this rope | = mm
-hook-throat: Hook throat opening | Measured between the marks; within the maker's limit over the size when new | = mm
+wire-rope!: Wire rope | No kinks, crushing, birdcaging, thinning, bare core, groups of broken wires, deep rust or burns; ends secure
+rope-diameter!: Rope diameter at its most worn point | Measured across the crowns; above the discard size for this rope | = mm
+hook-throat!: Hook throat opening | Measured between the marks; within the maker's limit over the size when new | = mm
 
 # Self-propelled construction machines, which Japan's OSH Ordinance treats alike
 plant-cab:
@@ -86,10 +86,11 @@ plant-on-tracks:
 plant-on-wheels:
   - steering
   - brakes | OSH 170
+annual-inspection: Yearly inspection | The yearly inspection or service is recorded and in date | OSH 167
 plant-monthly:
   - dash
   - hydraulics-monthly, controls-monthly, clutch, brakes-monthly | OSH 168
-  - annual-inspection: Yearly inspection | The yearly inspection or service is recorded and in date | OSH 167
+  - annual-inspection
 
 # Road trucks
 truck-cold:
@@ -101,7 +102,7 @@ truck-running:
   - lights | 1926.601(b)(14); 1926.601(b)(2); OSH 151-75
   - horn | 1926.601(b)(14); 1926.601(b)(4); OSH 151-75
   - steering | 1926.601(b)(14); OSH 151-75
-  - truck-brakes!: Service, parking and emergency brakes | Air builds with no leaks; each brake holds; trailer brakes work if coupled | 1926.601(b)(14); OSH 151-75
+  - truck-brakes!: Service, parking and emergency brakes | Pedal firm, or air builds with no leaks; each brake holds; trailer brakes work if coupled | 1926.601(b)(14); OSH 151-75
 truck-kit:
   - cab-kit: Cab controls and safety kit | Pedals, switches, demister and warning lamps work; extinguisher charged where needed | 1926.601(b)(14)
 suspension!: Springs and axle mountings | No broken leaves, leaking air bags or loose U-bolts

@@ -1,18 +1,22 @@
 family: Earthmoving machines
 shared:
-  bucket!: Bucket and its pins | Pins retained and coupler locked; no cracks or loose teeth
+  bucket!: Bucket and its pins | Seen from the ground, pins are retained and any coupler is locked, with its safety pin in; lugs uncracked
   digging-arm!: Boom and dipper arm | No cracks, dents or flaking paint at welds; pin keepers in place
   lock-lever!: Control lock lever | With the lever raised, no control moves the machine
-  slew-brake!: Slew and slew brake | Turns smoothly, stops when released and does not drift round
+  motions!: Boom, arm and slew motions | With everyone clear, each follows the control pattern shown, stops on release and does not drift
   bucket-wear: Bucket or blade wear | Teeth, edges and wear plates within limits; no cracks at the lugs or back | OSH 168
-  arm-pins!: Working gear pins and bushes | Greased; play within the maker's limit; no cracks around the bosses | OSH 168
+  arm-pins: Working gear pins and bushes | Every pin retained; play within the maker's limit; no cracks around the bosses | OSH 168
   lifting-point!: Lifting point, if used | Hook or eye uncracked, with a latch; rating shown; overload warning sounds | OSH 164
-  boom-drift: Boom cylinder drift in 5 minutes | Loaded bucket just off the ground, engine off; rod travel within the maker's limit | = mm
+  boom-drift: Boom cylinder drift in 5 minutes | Loaded bucket just off the ground, engine off, nobody under it; rod travel within the maker's limit | = mm
   loader-arms!: Loader arms and linkage | No cracks; pins retained; pinch-point guards in place beside the seat | 1926.602(a)(10)
-  arm-prop!: Loader arm safety prop | On the machine, unbent, and locks the raised arms
-  door-interlock!: Seat bar and door interlock | Arms and drive stay dead with the bar up, the door open or the seat empty
+  arm-prop: Loader arm safety prop | On the machine, unbent and with its pin. Never go under raised arms without it
+  door-interlock!: Seat bar and door interlock | Tried from the seat with the arms down, nothing moves with the bar up or the door open
   mount-plate!: Attachment plate pins | Both pins fully through the attachment; it stays on when pressed to the ground
   rear-exit: Emergency exit window | Release tag or hammer in place; nothing blocks the way out
+  cab-guard!: Cab structure and roof guard | No cracks or loose mounts; roof guard fitted where rock may fall | OSH 153
+  side-screens!: Cab side screens | Both in place, so no limb can reach the moving arms | 1926.602(a)(10)
+  loader-bucket!: Loader bucket and hitch | Both pins are retained, or show through a quick hitch; no cracks at the hinges
+  lift-tilt!: Lift and tilt | With everyone clear, the arms raise and hold, and the bucket crowds and dumps smoothly
   rollover:
     - rops | 1926.1000
   earthmover-cab:
@@ -31,28 +35,27 @@ types:
     aliases: digger, trackhoe, hydraulic excavator, crawler excavator, tracked excavator, 360, tracked digger, backhoe, yumbo, power shovel, drag shovel
     pre_use:
       - tracks, bucket, digging-arm, hydraulics, diesel
-      - tail-swing: Counterweight and tail swing | Counterweight secure; room to slew without trapping anyone against a wall or vehicle
-      - steps, earthmover-cab, lock-lever, earthmover-signals, slew-brake, plant-on-tracks
+      - tail-swing: Tail swing and digging area | Counterweight secure; room to slew without trapping anyone; buried services marked; overhead lines clear
+      - steps, earthmover-cab, lock-lever, earthmover-signals, motions, plant-on-tracks
     monthly:
       - diesel-monthly, tracks-monthly, slew-ring, arm-pins, bucket-wear, lifting-point
-      - cab-guard!: Cab structure and roof guard | No cracks or loose mounts; roof guard fitted where rock may fall | OSH 153
-      - boom-drift, plant-monthly
+      - cab-guard, boom-drift, plant-monthly
   mini-excavator:
     name: Mini excavator
     category: machine
     aliases: mini digger, micro digger, micro excavator, compact excavator, midi excavator, mini ex, mini backhoe, mini shovel, mini yumbo
     pre_use:
       - tracks
-      - track-width!: Expanding track frame, if fitted | Fully widened for digging, with both sides out equally
+      - track-width: Expanding track frame, if fitted | Widens fully, with both sides out equally, and stays out for digging
       - swing-post!: Boom swing post and arm | Kingpin and arm pins retained; no cracks or heavy play
-      - bucket, hydraulics, diesel, rops, seat-belt, lock-lever, earthmover-signals
-      - dozer-blade: Dozer blade | Lifts the front of the machine and holds it there
-      - slew-brake, plant-on-tracks
+      - bucket, hydraulics, power-unit, rops, earthmover-cab, lock-lever, earthmover-signals
+      - dozer-blade: Dozer blade | Raises, lowers and holds, with its pins retained and no leak at the ram
+      - motions, plant-on-tracks
     monthly:
       - diesel-monthly
       - rubber-tracks: Rubber track cords and lugs | No steel cords showing or drive lugs missing; sprocket teeth not hooked
       - slew-ring, arm-pins, bucket-wear, lifting-point
-      - canopy: Canopy or cab mountings | Bolts and folding pins tight; any glass is clear and unbroken
+      - canopy!: Canopy or cab mountings | Bolts and folding pins tight; no cracks; roof guard fitted where rock may fall | OSH 153
       - plant-monthly
   wheeled-excavator:
     name: Wheeled excavator
@@ -62,28 +65,28 @@ types:
       - wheels, bucket, digging-arm, hydraulics, power-unit, earthmover-cab, lock-lever, earthmover-signals
       - axle-lock!: Oscillating axle lock | Locks for digging, so the machine does not rock over the side
       - stabilisers!: Stabilisers and blade | Lower, hold the machine without sinking, and stow fully
-      - slew-brake, earthmover-on-wheels
+      - motions, earthmover-on-wheels
     monthly:
       - diesel-monthly, wheels-monthly, steering-monthly
-      - travel-lock!: Slew lock for road travel | Pin or lock engages fully and holds the upper body in line
+      - travel-lock: Slew lock for road travel | Pin or lock engages fully and holds the upper body in line
       - prop-shafts: Axles and drive shafts | Joints tight; no oil leaks; nothing wedged between twin tyres
-      - slew-ring, arm-pins, bucket-wear, lifting-point, boom-drift, plant-monthly
+      - slew-ring, arm-pins, bucket-wear, lifting-point, cab-guard, boom-drift, plant-monthly
   backhoe-loader:
     name: Backhoe loader
     category: machine
     aliases: backhoe, tractor loader backhoe, TLB, JCB, 3CX, 180 excavator
     pre_use:
-      - wheels, loader-arms
+      - wheels, loader-bucket, loader-arms
       - backhoe!: Backhoe arm and bucket | Kingpost, pins and coupler secure; no cracks; transport lock holds the boom
-      - hydraulics, diesel, rollover, earthmover-cab, earthmover-signals
+      - hydraulics, power-unit, rollover, earthmover-cab, earthmover-signals
       - rear-legs!: Rear stabiliser legs | Both lift the machine, hold it and stay up for travel
-      - pedal-latch!: Brake pedal latch | Locks the two pedals together for travel
+      - pedal-latch: Brake pedal latch | Locks the two pedals together for travel
       - earthmover-on-wheels
     monthly:
       - diesel-monthly, wheels-monthly, steering-monthly, arm-pins, bucket-wear, arm-prop
       - side-shift: Side-shift clamps and extending dipper | Clamps hold the carriage still; dipper wear pads within limits
       - seat-swivel: Swivel seat | Locks facing both ways; any travel warning sounds when it faces the rear
-      - lifting-point, plant-monthly
+      - lifting-point, cab-guard, plant-monthly
   bulldozer:
     name: Bulldozer
     category: machine
@@ -93,30 +96,32 @@ types:
       - blade!: Blade and push arms | Trunnion caps and pins tight; no cracks; cutting edge bolts all present
       - ripper: Ripper or winch, if fitted | Shank pins and tips retained; winch rope unkinked and unbroken
       - hydraulics, diesel, steps, rollover, earthmover-cab, earthmover-signals
-      - decelerator!: Decelerator and parking lock | Pedal slows the machine; the lock stops all drive and prevents starting in gear
+      - decelerator!: Decelerator and parking lock | Pedal slows the machine; with the lock set, the travel lever gives no drive
+      - blade-lift!: Blade lift and tilt | Follows the lever, holds its height and lowers under control
       - plant-on-tracks
     monthly:
       - diesel-monthly, tracks-monthly
       - equaliser: Equaliser bar and pivot shaft | No cracks or knocking; oil at level; pads whole
       - belly-guards: Belly guards | Bolted tight, with no oily debris packed above them
       - winch-rope!: Winch rope, if fitted | No kinks, crushing or broken strands along its length; end secure | OSH 168
-      - arm-pins, bucket-wear, plant-monthly
+      - arm-pins, bucket-wear, cab-guard, plant-monthly
   wheel-loader:
     name: Wheel loader
     category: machine
     aliases: loader, loading shovel, front-end loader, FEL, payloader, tool carrier, tire shovel, tractor shovel, shovel loader
     pre_use:
       - wheels | OSH 151-34
-      - bucket, loader-arms, hydraulics | OSH 151-34
-      - articulation, power-unit, steps, rollover, earthmover-cab
+      - loader-bucket, loader-arms, hydraulics | OSH 151-34
+      - hinge!: Centre hinge and lock bar | Engine off. Pins and steering rams secure; hoses across the hinge unchafed; lock bar stowed
+      - power-unit, steps, rollover, earthmover-cab
       - earthmover-signals | OSH 151-34
-      - lift-tilt!: Lift and tilt | Arms raise and hold; bucket crowds and dumps smoothly; kick-outs work | OSH 151-34
+      - lift-tilt | OSH 151-34
       - earthmover-on-wheels | OSH 151-34
     monthly:
       - diesel-monthly, wheels-monthly
-      - centre-bearings!: Centre hinge bearings | No lift or knock when the bucket is pressed down; lock bar fits
+      - centre-bearings: Centre hinge bearings | Watched from outside the crush zone, no lift or knock as the bucket is pressed down
       - backup-steering!: Emergency steering, if fitted | Steers both ways in the maker's engine-off test
-      - head-guard!: Cab roof guard | No cracks, dents or loose mounts | OSH 151-32
+      - head-guard!: Cab roof guard | No cracks, dents or loose mounts | OSH 151-32; OSH 153
       - steering-monthly, arm-pins | OSH 151-32
       - bucket-wear
       - plant-monthly | OSH 151-32
@@ -125,51 +130,53 @@ types:
     category: machine
     aliases: skid steer, skid loader, Bobcat
     pre_use:
-      - wheels, mount-plate
-      - side-screens!: Cab side screens | Both in place, so no limb can reach the moving arms | 1926.602(a)(10)
-      - hydraulics, diesel, steps, rops, plant-cab, door-interlock, plant-signals, plant-on-tracks
+      - wheels, mount-plate, loader-arms, side-screens
+      - hydraulics, diesel, steps, rollover, earthmover-cab, door-interlock, earthmover-signals, plant-on-tracks
     monthly:
       - diesel-monthly, wheels-monthly
       - chain-case: Drive chain cases | Oil at level; chains tensioned, with little free play at each wheel | OSH 168
-      - arm-prop, rear-exit, arm-pins, bucket-wear, plant-monthly
+      - arm-prop, rear-exit, cab-guard, arm-pins, bucket-wear, plant-monthly
   compact-track-loader:
     name: Compact track loader
     category: machine
     aliases: CTL, tracked skid steer, multi-terrain loader, posi-track, tracked Bobcat
     pre_use:
       - rubber-tracks: Rubber tracks and rollers | Tensioned; no cords showing or lugs torn off; rollers clear of stones
-      - mount-plate, loader-arms, hydraulics, diesel, rollover, earthmover-cab, door-interlock, earthmover-signals, plant-on-tracks
+      - mount-plate, loader-arms, side-screens
+      - hydraulics, diesel, steps, rollover, earthmover-cab, door-interlock, earthmover-signals, plant-on-tracks
     monthly:
       - diesel-monthly, tracks-monthly
-      - cab-tilt!: Tilting cab hold-downs | Bolts tight; the latch holds the raised cab; no debris beneath
-      - arm-prop, rear-exit, arm-pins, bucket-wear, plant-monthly
+      - cab-tilt!: Tilting cab hold-downs | Bolts tight; the latch holds the raised cab
+      - arm-prop, rear-exit, cab-guard, arm-pins, bucket-wear, plant-monthly
   crawler-loader:
     name: Crawler loader
     category: machine
     aliases: tracked loader, tracked loading shovel, Drott, traxcavator, dozer shovel
     pre_use:
       - tracks, loader-arms
-      - clam: Bucket and clam jaw | Pins and teeth secure; a four-in-one jaw closes evenly
+      - clam!: Bucket and clam jaw | Bucket and jaw pins retained; no cracks at the hinges
       - hydraulics, diesel, steps, rollover, earthmover-cab, earthmover-signals
       - implement-lock!: Loader lock-out | With it set, the arms and bucket do not move
-      - plant-on-tracks
+      - lift-tilt, plant-on-tracks
     monthly:
       - diesel-monthly, tracks-monthly
       - loader-tower!: Loader tower | No cracks where it joins the main frame or at the ram anchors
-      - arm-prop, arm-pins, bucket-wear, plant-monthly
+      - arm-prop, arm-pins, bucket-wear, cab-guard, plant-monthly
   mini-loader:
     name: Stand-on mini loader
     category: machine
     aliases: mini skid steer, compact utility loader, Dingo, Kanga
     pre_use:
-      - running-gear, mount-plate, hydraulics, diesel
+      - running-gear, mount-plate
+      - lift-arms!: Lift arms and pins | No cracks or bends; every pin retained
+      - hydraulics, diesel
       - platform: Standing platform and grab bar | Firm, with a clean non-slip surface
-      - presence!: Operator presence control | Drive and attachment stop when you step off or let go
+      - presence!: Operator presence control | Tried at a standstill, drive and attachment go dead when it is released
       - aux-neutral!: Attachment drive lever | Returns to neutral, and the engine will not start with it engaged
       - plant-on-tracks
     monthly:
       - diesel-monthly, arm-prop, arm-pins, bucket-wear
-      - ballast: Rear counterweights | Bolted on and right for the heaviest attachment used
+      - ballast!: Rear counterweights | Bolted on and right for the heaviest attachment used
       - plant-monthly
   motor-grader:
     name: Motor grader
@@ -212,11 +219,12 @@ types:
     pre_use:
       - services!: Buried services | Located and marked along the whole run
       - running-gear
-      - chain: Digging chain or wheel | Tensioned; teeth tight and none missing
+      - chain: Digging chain or wheel | Seen with the engine off, it is tensioned, with teeth tight and none missing
       - boom-guard!: Boom guard bar and auger guard | Both fixed in place and unbent
       - hydraulics, diesel
       - ride-on!: Rollover frame and belt, if ride-on | Frame undamaged and locked upright; belt latches | 1926.602(a)(2)
-      - presence!: Operator presence cut-out | The chain stops when you leave the seat or release the handle
+      - signals: Lights and horn, if ride-on | Lamps work; the horn and any reversing alarm are heard above site noise | OSH 152; 1926.602(a)(9)
+      - presence!: Operator presence cut-out | With the chain raised and everyone clear, it stops as you rise from the seat or release the handle
       - plant-on-tracks
     monthly:
       - diesel-monthly
@@ -229,7 +237,7 @@ types:
     aliases: utility tractor, farm tractor, agricultural tractor
     pre_use:
       - wheels
-      - pto!: Power take-off guards | Master shield on; shaft guard whole, chained and free to turn; unused stub capped
+      - pto!: Power take-off guards | Engine off. Master shield on; shaft guard whole, chained and free to turn; unused stub capped
       - hitch!: Drawbar and pick-up hitch | Locked, with the pin clipped; trailer brake and light lines connected
       - linkage: Three-point linkage | Lynch pins in; arms and top link unbent
       - hydraulics, diesel, rollover, earthmover-cab, lights, horn, steering, brakes

@@ -1,9 +1,10 @@
 family: Trucks and site transport
 shared:
-  body-prop!: Body prop | On the vehicle, unbent, and locks under the raised body | 1926.601(b)(10)
-  coupling!: Trailer coupling, if used | Locked and pinned; safety chains, air lines and lights connected | 1926.601(b)(14)
+  body-prop: Body prop | On the vehicle, unbent and with its lock. Never go under a raised body without it
+  coupling!: Trailer coupling, if used | Locked and pinned; safety chains, lights and any air lines connected | 1926.601(b)(14)
   carrier-monthly:
     - hydraulics-monthly, clutch, brakes-monthly | OSH 151-54
+    - inspection: Two-yearly inspection | The periodic inspection or service is recorded and in date | OSH 151-53
   tank-mounts!: Tank mountings | Bolts and springs tight; no cracks at the saddles
 types:
   dump-truck:
@@ -12,12 +13,13 @@ types:
     aliases: tipper, tipper lorry, tipper truck, tip truck, end dump, tandem dump, truck and dog, muck wagon, dump car, danpu
     pre_use:
       - truck-cold
-      - tailgate!: Tailgate and load sheet | Latches lock shut; hinge pins retained; the sheet covers the load
-      - body-prop, coupling, truck-kit
-      - tipping!: Tipping gear | Raises and lowers smoothly with no leaks; lever latches; body-up warning works | 1926.601(b)(11); OSH 151-75
+      - tailgate!: Tailgate and load sheet | Latches lock shut; hinge pins retained; any sheet and its arms are secured
+      - body-prop | 1926.601(b)(10)
+      - coupling, truck-kit
+      - tipping!: Tipping gear | On level ground with nothing overhead, it raises and lowers with no leaks; lever latches; body-up warning works | 1926.601(b)(11); OSH 151-75
       - truck-running
     monthly:
-      - body-hinges!: Body hinges and ram mounts | Pins greased and retained; no cracks in the subframe
+      - body-hinges!: Body hinges and ram mounts | With the body propped, pins are retained and the subframe is uncracked
       - cab-shield: Cab shield | Covers the cab, with no holes or cracked supports | 1926.601(b)(6)
       - hydraulics-monthly, truck-monthly
   off-highway-dump-truck:
@@ -26,20 +28,21 @@ types:
     aliases: ADT, articulated dump truck, articulated hauler, artic dumper, rigid dump truck, rock truck, haul truck, Moxy, heavy dump, off-road dump
     pre_use:
       - wheels, hydraulics | OSH 151-57
-      - hitch!: Hitch and steering rams | Pins retained; no cracks; any lock bar is stowed
-      - power-unit, steps, rops, plant-cab
+      - hitch!: Hitch and steering rams | Engine off. Pins retained; no cracks; any lock bar is stowed
+      - power-unit, steps, rops, view
+      - seat-belt | 1926.602(a)(2)
       - lights | OSH 151-57
       - horn | OSH 151-57; 1926.602(a)(9)
-      - hoist!: Body hoist and body-up warning | Body rises and seats fully; the warning shows until it is down | OSH 151-57
+      - hoist!: Body hoist and body-up warning | On level ground with nothing overhead, the body rises and seats; the warning shows until it is down | OSH 151-57
       - steering | OSH 151-57
       - brakes | OSH 151-57; 1926.602(a)(4)
-      - retarder!: Retarder and secondary brake | Each slows the truck on its own before the first descent
+      - retarder!: Retarder and secondary brake | Tried on level ground before the first descent, each slows the truck on its own
     monthly:
       - diesel-monthly, wheels-monthly
       - struts: Suspension struts | Ride height even; no oil leaks; links and pads sound
       - body-prop
       - backup-steering!: Secondary steering | Turns the truck both ways in the maker's engine-off test | OSH 151-54
-      - body-pivots!: Body pivots and pads | Pins retained; pads bear evenly; no cracks | OSH 151-54
+      - body-pivots!: Body pivots and pads | With the body propped, pins are retained, pads whole and welds uncracked | OSH 151-54
       - carrier-monthly
   site-dumper:
     name: Site dumper
@@ -50,11 +53,11 @@ types:
       - articulation, diesel, steps, rops, seat-belt
       - forward-view: View over the skip | The skip is not loaded above the sight line; any camera is clean
       - lights, horn | OSH 151-57
-      - skip!: Skip tip and swivel | Tips and returns smoothly; a swivel skip locks straight ahead | OSH 151-57
+      - skip!: Skip tip and swivel | On level ground, it tips and returns smoothly; a swivel skip locks straight ahead | OSH 151-57
       - steering, brakes | OSH 151-57
     monthly:
       - diesel-monthly, wheels-monthly
-      - skip-pivots!: Skip pivots, turntable and prop | Pins retained; bolts tight; the prop holds the raised skip | OSH 151-54
+      - skip-pivots!: Skip pivots, turntable and prop | With the skip propped, pins are retained and bolts tight; the prop is unbent | OSH 151-54
       - belt-beacon: Seat belt beacon and interlock, if fitted | Beacon shows only when buckled; the interlock is not bypassed
       - steering-monthly | OSH 151-54
       - carrier-monthly
@@ -68,14 +71,13 @@ types:
       - diesel, rops, plant-cab
       - lights, horn | OSH 151-57
       - bed!: Dump bed | Raises, holds and lowers smoothly; side gates latch; the prop is on board | OSH 151-57
-      - facing!: Travel direction indicator, if it slews | Shows which way the tracks will drive
+      - facing: Travel direction indicator, if it slews | Shows which way the tracks will drive
       - track-drive | OSH 151-57
     monthly:
       - diesel-monthly, tracks-monthly
-      - bed-hinges!: Bed hinges and turntable | Pins retained; bolts tight; no cracks | OSH 151-54
+      - bed-hinges!: Bed hinges and turntable | With the bed propped, pins are retained, bolts tight and welds uncracked | OSH 151-54
       - levers!: Steering levers | Spring to neutral; the carrier runs straight | OSH 151-54
       - carrier-monthly
-      - inspection: Two-yearly inspection | The periodic inspection or service is recorded and in date | OSH 151-53
   flatbed-truck:
     name: Flatbed truck
     category: machine
@@ -88,7 +90,7 @@ types:
       - coupling, truck-kit, truck-running
     monthly:
       - deck: Load deck | No rot, holes or lifted boards; bolted tight to the chassis
-      - rings!: Lashing rings | Uncracked, unstretched and firmly fixed
+      - rings: Lashing rings | Uncracked, unstretched and firmly fixed
       - truck-monthly
   pickup-or-van:
     name: Pickup or van
@@ -96,12 +98,12 @@ types:
     aliases: pickup, pickup truck, van, site van, crew truck, crew bus, service truck, car, ute, light vehicle, LV, kei truck, light van
     pre_use:
       - truck-cold
-      - cargo!: Tools and cargo | Tied down or behind a bulkhead; nothing loose among the seats
+      - cargo: Tools and cargo | Tied down or behind a bulkhead; nothing loose among the seats
       - rack: Roof rack and doors | Ladders clamped; doors and tailgate latch shut
-      - coupling, truck-kit
-      - lights, horn, steering, brakes | 1926.601(b)(14); OSH 151-75
+      - whip: Site beacon and whip flag, if required | Fixed high enough for a plant operator to see; the beacon flashes
+      - coupling, truck-kit, truck-running
     monthly:
-      - passenger-belts!: Passenger seats and belts | Every seat is fixed and has a belt that latches and retracts
+      - passenger-belts: Passenger seats and belts | Every seat is fixed and has a belt that latches and retracts
       - spare: Spare wheel and roadside kit | Spare inflated; jack, warning triangle and first aid kit on board
       - truck-monthly
   water-truck:
@@ -112,12 +114,12 @@ types:
       - truck-cold
       - tank: Water tank and hatch | No leaks; hatch shut; vent clear; fill hose disconnected
       - pump-guard!: Pump drive guard | Covers the whole shaft and coupling
-      - truck-kit
+      - coupling, truck-kit
       - spray: Spray heads | Each turns on and off from the cab, with no dribble | OSH 151-75
       - truck-running
     monthly:
       - tank-mounts
-      - baffles!: Tank baffles | Seen from the hatch without entering, none is cracked or loose
+      - baffles: Tank baffles | Seen from the hatch without entering, none is cracked or loose
       - ladder: Tank ladder and top rail | Firm, with non-slip rungs
       - truck-monthly
   vacuum-excavator:
@@ -128,13 +130,13 @@ types:
       - truck-cold
       - suction!: Suction hose and boom | Clamps locked; no holes or hydraulic leaks; the boom stows and locks | OSH 151-75
       - door!: Spoil tank door | Seals and locks shut; its prop is on board
-      - lance!: Air or water lance | Hose sound; insulated shaft undamaged; flow stops on release
-      - truck-kit
+      - lance!: Air or water lance | Hose and insulated shaft undamaged; aimed at the ground, its flow stops on release
+      - coupling, truck-kit
       - vacuum-break!: Vacuum relief and stop | Kills the suction at once from the remote and from the truck
       - truck-running
     monthly:
       - filters: Filters and separator | Unholed and clean; no dust at the exhaust
-      - fan!: Fan or blower | Runs without vibration; drive guard fixed
+      - fan: Fan or blower | Runs without vibration; drive guard fixed
       - bonding!: Earthing lead | Unbroken, with a clean clamp
       - tank-mounts, hydraulics-monthly, truck-monthly
   fuel-truck:
@@ -145,11 +147,12 @@ types:
       - truck-cold
       - compartments!: Product tanks and valves | Lids locked; valves shut and dry; hazard placards match the load
       - nozzle!: Delivery hose and nozzle | No cracks or drips; the nozzle shuts off by itself | 1926.152(g)(4); OSH 151-75
-      - spill-kit!: Spill kit and extinguishers | Kit complete; extinguishers charged and within reach
-      - truck-kit, truck-running
+      - static!: Static bonding reel | Cable unbroken; clamp bites on bare metal
+      - spill-kit!: Extinguishers and spill kit | Extinguishers charged and within reach; absorbents on board | 1926.152(g)(11)
+      - coupling, truck-kit, truck-running
     monthly:
       - shut-off!: Emergency fuel shut-off | Stops the pump and closes the foot valves
-      - static!: Static bonding reel | Cable unbroken; clamp bites on bare metal
+      - vents!: Tank vents and overfill cut-off | Seen from outside the tank, vents are clear and lid seals whole; the cut-off passes its test
       - tank-mounts, truck-monthly
   equipment-trailer:
     name: Equipment trailer
@@ -165,7 +168,7 @@ types:
       - trailer-brakes!: Trailer brakes | Apply with the towing vehicle's; the handbrake holds | 1926.601(b)(14)
     monthly:
       - eye!: Towing eye or ball socket | Wear within the indicator or limit; bolts tight; damper resists
-      - bearings!: Wheel bearings | No play or rumble with the wheel lifted
+      - bearings!: Wheel bearings | With the trailer chocked and the axle on a stand, no wheel has play or rumble
       - floor: Floor and tie-down points | No rot or cracks; rings firmly fixed
       - tread, wheels-monthly, suspension, frame
   low-loader:
@@ -179,8 +182,8 @@ types:
       - chains!: Chains and binders | Rated for the load, unstretched and tight; travel height shown in the cab
       - truck-kit, truck-running
     monthly:
-      - kingpin!: Kingpin and rubbing plate, if fitted | Wear within the gauge; no cracks; greased
-      - winch!: Loading winch | Rope unkinked and unbroken; the brake holds
+      - kingpin!: Kingpin and rubbing plate, if fitted | Wear within the gauge; no cracks
+      - winch: Loading winch | Rope unkinked and unbroken; the brake holds
       - frame, hydraulics-monthly, truck-monthly
   utility-vehicle:
     name: Utility vehicle
@@ -188,11 +191,12 @@ types:
     aliases: UTV, side-by-side, Gator, buggy, site buggy
     pre_use:
       - wheels | 1926.601(b)(14); OSH 151-63
-      - power-unit, rops
+      - power-unit, rops, view
       - seat-belt | 1926.601(b)(14)
       - nets!: Doors or side nets | Latch shut on both sides
       - box: Cargo box | Latched down, with the load tied and within its rating | OSH 151-63
-      - pedal!: Accelerator pedal | Springs back; nothing is loose in the footwell | 1926.601(b)(14)
+      - coupling
+      - pedal!: Accelerator pedal | With the power off, it springs back; nothing is loose in the footwell | 1926.601(b)(14)
       - lights, horn, steering, brakes | 1926.601(b)(14); OSH 151-63
     monthly:
       - hours
@@ -207,10 +211,11 @@ types:
       - soft-tyres!: Low-pressure tyres | Equal side to side on a low-pressure gauge; no cuts; nuts tight | 1926.601(b)(14)
       - diesel
       - racks: Racks and footwells | Loads tied and within the rack limits; footwells unbroken
-      - helmet!: Rider's helmet | At hand, uncracked and with a working strap
-      - throttle!: Thumb throttle | Snaps shut with the bars at full lock either way | 1926.601(b)(14)
+      - coupling
+      - helmet: Rider's helmet | At hand, uncracked and with a working strap
+      - throttle!: Thumb throttle | With the engine off, it snaps shut at full lock either way | 1926.601(b)(14)
       - engine-stop
-      - lights, steering, brakes | 1926.601(b)(14)
+      - lights, horn, steering, brakes | 1926.601(b)(14)
     monthly:
       - final-drive: Drive chain or shaft | Adjusted, lubricated and guarded
       - crush-bar!: Crush protection bar, if fitted | Unbent and bolted tight
@@ -222,13 +227,14 @@ types:
     pre_use:
       - power-unit
       - couplings!: Couplings and safety chains | Pins locked and chains on between every car | OSH 232; 1926.800(r)(1)(i)
-      - collector: Current collector, if fitted | Bears evenly on the wire, with sound insulation | OSH 232
-      - air: Air pipes | Pressure builds and holds, with no hiss | OSH 232
+      - running-gear!: Wheels and track ahead | Every wheel is on the rail with its flange whole; the track is clear and points are set
+      - collector: Current collector, if fitted | Seen from a safe distance, it bears evenly on the wire, with sound insulation | OSH 232
+      - air!: Air pipes | Pressure builds and holds, with no hiss | OSH 232
       - signals!: Headlamps and warning bell | Lamps lit at both ends; the bell or horn is loud | OSH 232
-      - controller!: Controller and dead-man device | Power cuts and the brake applies on release | OSH 232
+      - controller!: Controller and dead-man device | Each notch and safety device works; power cuts and the brake applies on release | OSH 232
       - train-brakes!: Train brakes and sanders | Stop the train from walking pace and hold it on the grade | OSH 232; 1926.800(r)(1)(i)
     monthly:
       - flanges!: Wheel flanges and axle boxes | No sharp flanges, flats or hot bearings
       - rigging!: Brake blocks and linkage | Blocks within limits; pins retained; stroke in range | OSH 230
       - drawgear!: Drawgear | No cracks or elongated holes; buffers sound | OSH 230
-      - circuits!: Traction circuits, if electric | Insulation sound; fuses correct; no burnt contacts | OSH 230
+      - circuits!: Traction circuits, if electric | With the supply isolated, insulation is sound, fuses correct and contacts unburnt | OSH 230

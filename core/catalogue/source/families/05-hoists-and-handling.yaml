@@ -2,7 +2,7 @@ family: Hoists and material handling
 shared:
   forks!: Forks and carriage | No cracks at the heels; tips level; locking pins in; backrest secure | OSH 151-25
   capacity-plate!: Capacity plate or load chart | Readable and right for the attachment fitted; no unapproved changes | 1926.602(c)(1)(i); 1926.602(c)(1)(ii)
-  mast!: Mast and lift chains | Chains evenly tensioned, oiled and anchored; rollers in place; no cracks | OSH 151-25
+  mast!: Mast and lift chains | Seen with the forks down, chains are even and anchored, with no cracked links; rollers in place | OSH 151-25
   overhead-guard!: Overhead guard | Bolted on, with no bent legs or cracked bars | 1926.602(c)(1)(v)
   truck-controls:
     - lights, horn, steering, brakes | 1910.178(q)(7); OSH 151-25
@@ -10,19 +10,25 @@ shared:
     - hours, wheels-monthly
     - fork-heel!: Fork thickness at the heel | Thinner fork, by calliper; above the maker's discard figure | = mm | OSH 151-22
     - guard-backrest!: Head guard and load backrest | No cracks, distortion or loose bolts | OSH 151-22
-    - cleanliness: Engine or motor compartment | Free of oil and fluff; no overheating, fuel leaks or exhaust sparks | 1910.178(q)(8); 1910.178(q)(10)
+    - cleanliness: Engine or motor compartment | Free of built-up oil, grease and fluff | 1910.178(q)(10)
+    - fire-risk!: Exhaust and running temperature | No sparks or flames from an exhaust, and no part overheating | 1910.178(q)(8); 1910.178(q)(9)
     - hydraulics-monthly, steering-monthly, clutch, brakes-monthly | OSH 151-22
     - examination | OSH 151-21
   chain-stretch!: Lift chain stretch | By chain gauge at the most worn part; within the maker's limit | = % | OSH 151-22
   landing-gates!: Landing gates | Shut and latched at every level; none opens unless the car is there
   hoistway!: Base enclosure and hoistway | Fenced all round; nothing projects into the car's path
-  hoist-wires!: Most broken wires in one rope lay | US limit for hoist rope is 5, and 2 in one strand; N/A if there is no rope | = wires 0..5 | 1926.552(a)(3)(i)
+  lay-wires!: Most broken wires in one rope lay | All strands together. US limit for hoist rope is 5; N/A if there is no rope | = wires 0..5 | 1926.552(a)(3)(i)
+  strand-wires!: Most broken wires in one strand | Within one lay. US limit for hoist rope is 2; N/A if there is no rope | = wires 0..2 | 1926.552(a)(3)(i)
+  hoist-wires: [lay-wires, strand-wires]
+  weather!: After a storm or earthquake | None since the last check, or the hoist has been inspected since
+  drop-zone!: Area under the hoist | Fenced off; whoever lands the load is behind a guardrail
+  load-mark: Load rating | Marked or known, and enough for the load
   support!: Supporting point | Beam, clamp or anchor is sound and rated for at least the hoist's load | 1926.554(a)(2)
-  load-chain!: Load chain | Oiled and untwisted, with no nicked, stretched or rusty links; end stop fitted
-  both-hooks!: Top and bottom hooks | Not opened, cracked or twisted; both swivel, and both latches close | Crane 217
-  chain-length: Load chain gauge length | Over the maker's number of links, at the most worn part; below the discard length | = mm
+  load-chain!: Load chain | Untwisted, with no nicked, stretched, worn or pitted links; end stop fitted
+  both-hooks!: Top and bottom hooks | Not opened, cracked or twisted; both swivel, and both latches close
+  chain-length!: Load chain gauge length | Over the maker's number of links, at the most worn part; below the discard length | = mm
   hoist-rating:
-    - rating | 1926.554(a)(1); Crane 219-2
+    - rating | 1926.554(a)(1)
 types:
   forklift:
     name: Forklift
@@ -32,15 +38,15 @@ types:
       - wheels | OSH 151-25
       - forks, mast
       - hydraulics | OSH 151-25
-      - energy!: Fuel, gas bottle or battery | Secured, with no leak, gas smell or damaged cable; fluids at their marks | 1910.178(q)(8); 1910.178(p)(4)
+      - energy!: Fuel, gas bottle or battery | Secured, with no leak, gas smell or damaged cable; fluids at their marks | 1910.178(p)(4)
       - overhead-guard, capacity-plate, seat-belt
-      - seat-switch!: Seat switch, if fitted | Drive and mast stay dead with the seat empty
-      - lift-tilt!: Lift, tilt and side shift | Smooth through full travel; raised forks do not sink | OSH 151-25
+      - seat-switch!: Seat switch, if fitted | With the parking brake on and forks down, drive and mast go dead as you rise from the seat
+      - lift-tilt!: Lift, tilt and side shift | With nothing overhead, each is smooth through full travel; raised forks do not sink | OSH 151-25
       - truck-controls
     monthly:
       - chain-stretch
       - counterweight!: Counterweight bolts | Tight, with no extra weight added
-      - tilt-rams!: Tilt ram ends and mast pivots | Locked and even on both sides, with little play | OSH 151-22
+      - tilt-rams: Tilt ram ends and mast pivots | Locked and even on both sides, with little play | OSH 151-22
       - lift-truck-monthly
   rough-terrain-forklift:
     name: Rough-terrain forklift
@@ -50,15 +56,15 @@ types:
       - wheels | OSH 151-25
       - forks, mast
       - hydraulics | OSH 151-25
-      - fuel-leaks | 1910.178(q)(8); 1910.178(p)(4)
+      - fuel-leaks | 1910.178(p)(4)
       - engine-fluids
-      - channels: Mast channels and axles | Free of packed mud, stones and wound banding
+      - channels: Mast channels and axles | With the forks down and engine off, they are free of packed mud, stones and wound banding
       - overhead-guard, capacity-plate, seat-belt
       - mast-travel!: Mast travel on level ground | Rises and tilts fully without snatching, and holds | OSH 151-25
       - truck-controls
     monthly:
       - chain-stretch
-      - steer-axle!: Steer axle pivot | Pin and stops sound; greased, with little play
+      - steer-axle!: Steer axle pivot | Pin and stops sound; play within the maker's limit
       - diff-lock: Four-wheel drive and differential lock | Engage and release fully
       - lift-truck-monthly
   telehandler:
@@ -70,25 +76,28 @@ types:
       - forks
       - headstock!: Boom and headstock | No cracks or dents; the attachment's locking pin is fully home | OSH 151-25
       - hydraulics | OSH 151-25
-      - power-unit, view, rops, capacity-plate, seat-belt
+      - power-unit | 1910.178(p)(4)
+      - side-window!: Boom-side window and view | Window unbroken, so nobody can lean under the boom; glass and mirrors give a clear view
+      - rops | 1926.602(c)(1)(v)
+      - capacity-plate, seat-belt
       - moment!: Load moment indicator | Passes its test; the override is off; boom angle and length marks are readable
-      - levelling!: Frame levelling and stabilisers | Those fitted move and hold; the level gauge reads true
+      - motions!: Boom, frame levelling and stabilisers | Boom lifts, extends and holds; with it lowered, levelling and legs move and hold; gauge reads true | OSH 151-25
       - truck-controls
     monthly:
       - boom-pads!: Boom wear pads and chains | Pads within limits and bolted tight; chains tensioned and anchored | OSH 151-22
-      - burst-valves!: Boom holding valves | A raised load stays put with the engine off | OSH 151-22
-      - side-window!: Boom-side window | Unbroken, so nobody can lean out under the boom
+      - burst-valves!: Boom holding valves | With the engine off and everyone clear, a load just off the ground stays put | OSH 151-22
+      - cut-out!: Load moment cut-out | Passes the maker's test with a known weight just off the ground
       - lift-truck-monthly
   pallet-truck:
     name: Hand pallet truck
     category: machine
     aliases: pallet truck, pallet jack, pump truck, hand lift, hand pallet
     pre_use:
-      - rating
+      - load-mark
       - forks!: Fork blades | Straight, level and uncracked
       - rollers: Steer wheels and load rollers | Turn freely, with no flats or wound wrapping
       - handle: Handle | Springs upright; pivot pin retained
-      - pump!: Pump and release lever | Lifts, holds in neutral and lowers gently
+      - pump: Pump and release lever | Lifts, holds in neutral and lowers gently
     monthly:
       - push-rods: Push rods under the forks | Straight, with every pin clipped
       - ram: Pump ram | Unscored and dry; reaches full height
@@ -103,25 +112,28 @@ types:
       - wheels: Drive wheel and foot guard | Tread whole; the skirt keeps feet away from the wheel | OSH 151-25
       - mast-screen!: Mast screen and chains, if fitted | Screen keeps hands out; chains even and anchored
       - tiller!: Tiller brake | Stops the truck with the tiller fully up or fully down; steering is free | 1910.178(q)(7); OSH 151-25
-      - belly!: Belly button and horn | Pressing the button drives the truck away from you; the horn sounds | 1910.178(q)(7); OSH 151-25
+      - belly!: Belly button and horn | Pressed by hand from the side at creep speed, it stops or reverses the truck; the horn sounds | 1910.178(q)(7); OSH 151-25
       - lift!: Lift and lower | Smooth, with no leak or sinking | OSH 151-25
     monthly:
       - battery-bank, frame
+      - mast-wear!: Forks, lift chains and guards | No cracks; fork heels and any chains are within the wear limits; guards bolted tight | OSH 151-22
       - disconnect!: Battery disconnect | Cuts all power and applies the brake
       - tiller-pivot: Tiller pivot and spring | Returns upright unaided, with little play | OSH 151-22
-      - hydraulics-monthly, brakes-monthly | OSH 151-22
+      - hydraulics-monthly, clutch, brakes-monthly | OSH 151-22
+      - examination | OSH 151-21
   material-hoist:
     name: Material hoist
     category: machine
     aliases: hoist, goods hoist, goods lift, material elevator, builder's hoist, barrow hoist, construction lift, niage-ki
     pre_use:
-      - notices!: Load and no-riders notices | Readable on the car and at each landing | 1926.552(a)(2); 1926.552(b)(1)
+      - weather | Crane 194
+      - notices: Load and no-riders notices | Readable on the car and at each landing | 1926.552(a)(2); 1926.552(b)(1)
       - hoistway | 1926.552(b)(5)
       - landing-gates | 1926.552(b)(2)
       - platform!: Platform and overhead covers | Floor and sides sound; covers over the car and operator are in place | 1926.552(b)(3); 1926.552(b)(4)
-      - drive!: Rope path or rack | Rope sound and seated in each sheave, or the rack is clean with no broken teeth | Crane 193; 1926.552(a)(3)
+      - drive!: Rope path or rack | Rope seated in each sheave, with no kinks, burns or groups of broken wires; or the rack has no broken teeth | Crane 193; 1926.552(a)(3)
       - emergency-stop
-      - brake!: Hoist brake and clutch | Stop the platform and hold it without slip | Crane 193
+      - brake!: Hoist brake and clutch | Stop the empty platform near the base and hold it without slip | Crane 193
       - limits!: Top and bottom limits | Stop the empty platform at each end of a trial run
     monthly:
       - guides!: Mast and guide rails | Plumb; joints bolted; rollers run true | Crane 192
@@ -138,12 +150,13 @@ types:
     category: machine
     aliases: passenger hoist, passenger and goods hoist, buck hoist, construction elevator, Alimak, man and materials hoist, long-span elevator, transport platform
     pre_use:
+      - weather | Crane 156
       - hoistway
       - mast-ties!: Mast and ties, seen from the car | No loose bolts, bent ties or damaged rack | 1926.552(c)(3)
-      - cable: Trailing cable | Runs in its guides and coils cleanly
+      - cable!: Trailing cable | Uncut, running in its guides and coiling without snags
       - car: Car and data plate | Floor, roof and light sound; load and passenger limits readable | 1926.552(c)(10)
       - landing-gates | 1926.552(c)(4)
-      - interlocks!: Car door and hatch interlocks | The car will not move with any door or the hatch open | 1926.552(c)(8)
+      - interlocks!: Car door and hatch interlocks | Tried at the base, the car will not move with any door or the hatch open | 1926.552(c)(8)
       - emergency-stop | 1926.552(c)(13)
       - trial!: Empty trial run | Brakes stop it level at landings; top and bottom limits work | 1926.552(c)(12); 1926.800(t)(3)(xix)
       - alarm: Alarm and intercom | Heard and answered at the base
@@ -152,7 +165,7 @@ types:
       - anchors!: Tie and guy anchorages | Bolts at torque; no cracks in the structure behind | Crane 155
       - ropes!: Suspension or counterweight ropes | Those fitted are evenly tensioned and sound, with secure ends | Crane 155
       - hoist-wires
-      - final-limits!: Final limit switches | Cut all power when tripped | Crane 155; 1926.552(c)(12)
+      - final-limits!: Final limit switches | Each cuts all power on the maker's test | Crane 155; 1926.552(c)(12)
       - safety-gear!: Overspeed safety gear | Sealed, within its service life and free to act | Crane 155; 1926.552(c)(9)
       - motor-brakes!: Motor brakes and controls | Each brake holds the loaded car; manual lowering and overload cut-out work | Crane 155
       - drop-test!: Drop test record | Recorded within the last 3 months, the US interval | 1926.552(c)(15)
@@ -164,8 +177,8 @@ types:
     pre_use:
       - bracket!: Swing arm and clamps | Clamped to a tied, braced standard; pivot pins clipped | 1926.554(a)(2)
       - hoist-rating, cord, wire-rope, hook
-      - drop-zone!: Area under the hoist | Fenced off; the operator is behind a guardrail
-      - top-limit!: Top limit lever | Stops the hoist when the hook weight lifts it
+      - drop-zone, earth-leakage
+      - top-limit!: Top limit lever | Inching the empty hook up to the lever stops the hoist
       - brake!: Motor brake | Holds a load just off the ground when the button is released
     monthly:
       - drum!: Drum and rope anchor | Flanges unbent; the maker's dead turns remain with the hook at the ground
@@ -175,14 +188,15 @@ types:
     category: machine
     aliases: inclined hoist, roofer's hoist, tile hoist, ladder lift, furniture lift, bumpa
     pre_use:
+      - power-lines, drop-zone
       - track!: Track sections | Straight and locked together, at an angle shown on the load plate
       - support!: Foot and head supports | Foot cannot slide; head tied; props fitted on long runs
       - carriage!: Carriage | Rollers captive on the track; load sides in place; no-riders sign readable | 1926.552(b)(1)
       - wire-rope | Crane 193
-      - cord, small-engine
+      - cord, earth-leakage, small-engine
       - brake!: Winch brake and end stop | Carriage holds on release and stops at the top | Crane 193
     monthly:
-      - catch!: Broken-rope catch | Grips the track when the rope goes slack
+      - catch!: Broken-rope catch | Tried empty near the foot of the track, it grips when the rope goes slack
       - knee!: Knee joint and track welds | No cracks, dents or worn holes | Crane 192
       - head-pulley!: Head pulley and winch mounting | Pulley turns freely with its keeper on; the winch is locked to the track | Crane 192
       - hoist-wires, wiring | Crane 192
@@ -197,7 +211,8 @@ types:
       - wheel!: Wheel and ring | Turns freely; ring and pin sound; the rope cannot jump off
       - rope!: Hauling rope | The right size for the wheel, with no cuts, glazing or rot
       - end!: Rope end and hook | Splice or knot secure; the hook closes
-      - brake!: Automatic brake, if fitted | Holds the load when the rope is let go
+      - drop-zone
+      - brake!: Automatic brake, if fitted | Holds a light load just off the ground when the rope is eased
     monthly:
       - groove: Wheel groove | Smooth, with no chipped rim
       - axle!: Axle and its retainer | Tight, with no wobble
@@ -208,13 +223,14 @@ types:
     category: machine
     aliases: chain hoist, chain block, chain fall, block and tackle
     pre_use:
-      - hoist-rating, support, both-hooks, load-chain
+      - hoist-rating | Crane 219-2
+      - support, both-hooks, load-chain
       - hand-chain: Hand chain | Runs through its guide without snagging
       - bottom-block!: Bottom block | Not flipped through the chain falls
       - brake!: Load brake | Clicks when hoisting and holds a load just off the ground
     monthly:
       - chain-length, hook-throat
-      - load-wheel!: Load wheel and stripper | Pockets clean and unworn; the chain does not jump
+      - load-wheel!: Load wheel and stripper | Pockets not worn or packed with dirt; the chain does not jump
       - casing: Gear casing | Undented, with every nut on; no oil near the brake
       - examination
   powered-chain-hoist:
@@ -232,6 +248,7 @@ types:
       - chain-length, hook-throat | Crane 35
       - trolley!: Beam trolley, if fitted | Set to the flange width; wheels sound; end stops on the beam
       - slip-clutch!: Overload clutch and brake gap | Lifts and holds the rated load; gap within the maker's limit | Crane 35
+      - limits-monthly!: Limits and pendant, close up | Each limit stops the hook with chain to spare; no button sticks; the strain wire is sound | Crane 35
       - wiring | Crane 35
       - examination
   lever-hoist:
@@ -239,7 +256,8 @@ types:
     category: machine
     aliases: come-along, cumalong, ratchet hoist, pull lift, lever block, gacha
     pre_use:
-      - hoist-rating, support, both-hooks, load-chain
+      - hoist-rating | Crane 219-2
+      - support, both-hooks, load-chain
       - lever!: Lever | Straight, with its grip on and no extension pipe
       - selector!: Selector and free-chain knob | Clicks into each position; the chain cannot run free under load
       - ratchet!: Ratchet and brake | Clicks evenly and holds a light load in both directions
@@ -268,16 +286,16 @@ types:
     aliases: tugger, tugger winch, drum hoist, powered winch, capstan, cable puller
     pre_use:
       - anchorage!: Winch anchorage | Bolts or ties tight; the base has not shifted
-      - rating, wire-rope
+      - rating, wire-rope, hook
       - spooling!: Spooling and lead | Even layers, with the maker's dead turns left; nobody stands in the bight
       - guards | 1926.553(a)(1)
       - supply!: Power supply | Cable, hose or fuel line is undamaged and secured
-      - brake!: Drum brake and pawl | Hold the load when the control is released
+      - brake!: Drum brake and pawl | Hold a load just off the ground, or a light pull, when the control is released
       - emergency-stop
     monthly:
       - restart!: No-restart protection, if electric | After a power cut it stays stopped until the control is set to off | 1926.553(a)(3)
       - gearbox: Gearbox and clutch | Oil at level; the clutch locks fully in
-      - fairleads!: Fairleads and lead blocks | Turn freely, ungrooved and firmly anchored
+      - fairleads: Fairleads and lead blocks | Turn freely, ungrooved and firmly anchored
       - rope-diameter, frame, examination
   material-lift:
     name: Material lift
@@ -285,10 +303,11 @@ types:
     aliases: Genie lift, duct lift, duct lifter, drywall lift, board lifter, plasterboard lift, upper, appā
     pre_use:
       - rating
+      - overhead!: Space overhead | No live wires, lights or beams in the path of the mast
       - legs!: Legs and stabilisers | Locked out, on a level floor; castors roll and brake
       - cradle!: Forks or cradle | Unbent and pinned in
       - cable!: Lifting cable | On its pulleys, with no kinks or broken wires
-      - winch!: Hand winch | Clicks going up and holds when the handle is let go
+      - winch!: Hand winch | Clicks going up; with the load just raised, it holds when your grip is eased
       - mast: Mast sections | Rise and fall in order without sticking
     monthly:
       - pulleys!: Pulleys and cable anchor | Pulleys unchipped and guarded; the anchor is tight
@@ -304,7 +323,7 @@ types:
       - saddle!: Saddle or toe | Undamaged and square to the load, with packing to prevent slip
       - ram!: Ram or screw | Straight and unscored; no oil leak or stripped thread
       - blocking!: Blocks or stands | At hand to follow the load up
-      - hold!: Holding test | Holds the load just raised, and lowers under control
+      - hold!: Holding test | With the load just raised and nobody under it, it holds and lowers under control
     monthly:
       - travel-stop!: Travel stop | Prevents the ram or screw being run out | 1926.305(a)
       - oil: Oil and lubrication | Oil clean and at level; screw, rack and pivots greased | 1926.305(d)(1)
@@ -323,8 +342,8 @@ types:
       - emergency-stop | OSH 151-82; 1926.555(a)(3)
       - runback!: Anti-runback device | A loaded, inclined belt stays still when stopped | OSH 151-82
     monthly:
-      - splice: Belt joint | Fasteners all present; no lifting edges
-      - idlers: Idlers and scrapers | Every roller turns; scrapers touch evenly
+      - splice: Belt joint | Seen while locked off, fasteners are all present, with no lifting edges
+      - idlers: Idlers and scrapers | Locked off, every roller turns by hand and scrapers touch evenly
       - linked-stop!: Linked sections | Stopping one also stops those that feed it
       - isolator, electrical-test
   power-barrow:
@@ -336,11 +355,11 @@ types:
       - tub!: Tub and tipping latch | Tub uncracked; latch or ram holds it down
       - step: Fold-down step, if fitted | Locks in place, with a non-slip surface
       - dead-man!: Dead-man lever | Drive stops and the brake holds as soon as it is released
-      - reverse!: Reverse speed | No faster than a slow walk; any anti-crush bar stops it
+      - reverse!: Reverse speed | Tried in the open, it is no faster than a slow walk; pressing any anti-crush bar by hand stops it
     monthly:
       - small-engine-service, frame
       - cables: Control cables | Unfrayed, adjusted and returning freely
-      - tip-pivot!: Tipping pivots | Pins retained; any ram is dry
+      - tip-pivot: Tipping pivots | Pins retained; any ram is dry
       - brakes-monthly
   wheelbarrow:
     name: Wheelbarrow
@@ -351,7 +370,7 @@ types:
       - tray: Tray | No splits, sharp edges or set concrete
       - wheel: Wheel | Tyre firm; spins true
       - legs: Legs and nose bar | Stands level without rocking
-      - run!: Barrow run | Boards are wide, fixed and not slippery
+      - run: Barrow run | Boards are wide, fixed and not slippery
     monthly:
       - axle: Axle and brackets | Bolts tight; bearing greased
       - tray-bolts: Tray bolts | All present and not pulling through
@@ -362,14 +381,14 @@ types:
     category: material
     aliases: trolley, hand truck, cart, dolly, sack truck, platform truck, board trolley, machine skates, daisha
     pre_use:
-      - rating
+      - load-mark
       - deck: Deck or toe plate | Flat and uncracked, with no sharp edges
-      - handle!: Push handle and uprights | Locked in place and unbent
+      - handle: Push handle and uprights | Locked in place and unbent
       - castors: Wheels and castors | Roll and swivel freely; none loose
-      - brake!: Foot brake, if fitted | Holds the loaded trolley still
-      - restraint!: Load restraint | Straps or bars stop boards and tall loads toppling
+      - brake: Foot brake, if fitted | Holds the loaded trolley still
+      - restraint: Load restraint | Straps or bars stop boards and tall loads toppling
     monthly:
-      - plates!: Castor plates and axle clips | Every bolt and clip is tight
+      - plates: Castor plates and axle clips | Every bolt and clip is tight
       - treads: Wheel treads | No flats, splits or embedded screws
       - folding: Folding joints | Latch firmly, with little play
       - frame

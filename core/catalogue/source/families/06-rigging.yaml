@@ -1,13 +1,17 @@
 family: Rigging and lifting accessories
 shared:
-  tag!: Rating tag or stamp | Present and readable; covers the load at the angle and hitch to be used | 1926.251(a)(2); LOLER 7
-  fittings!: Hooks, rings and end fittings | No cracks, bends or spread; latches close | 1926.251(a)(6); 1910.184(d); Crane 220; Crane 217
+  tag!: Rating tag or stamp | Present and readable; covers the load as it will be rigged | 1926.251(a)(2); LOLER 7
+  fittings!: Hooks, rings and end fittings | No cracks, bends or spread; latches close | 1926.251(a)(1); Crane 220; Crane 217
   knots!: Knots and twists | None; not shortened with knots, bolts or other makeshifts | 1926.251(c)(6); 1926.251(c)(7)
   burns!: Heat and chemical damage | No melted, charred, stiff, powdery or discoloured patches
+  sling-ends:
+    - fittings | 1926.251(a)(6); 1910.184(d)
+    - knots
   register: Identity mark and register | The number matches the register; any colour code is the current one
   storage: Storage | Kept off the ground, dry and away from sun, sparks and chemicals
+  sleeves: Edge protection | Sleeves or pads are at hand for every sharp corner
   records: [register, examination]
-  hook-spread!: Hook throat opening over new | US limit for sling hooks is 15 %; reject sooner if the maker says so | = % 0..15 | 1910.184(e)(9)(ii); 1910.184(f)(5)(vi)
+  hook-spread!: Hook throat opening over new | Enter 0 if none. US limit for sling hooks is 15 %; many makers allow less, so reject at theirs | = % 0..15
   proof!: Proof test record | Purpose-made gear has been proof-tested, and again after any repair | 1926.251(a)(4)
   lugs!: Lifting lugs | No cracked welds, bends or stretched holes | 1926.251(a)(1)
 types:
@@ -17,16 +21,18 @@ types:
     aliases: sling, wire sling, choker, cable sling, bond, wire strop, FSWR sling, tamakake wire
     pre_use:
       - tag
-      - wires!: Broken wires | No broken strand or cluster of broken wires along the length | 1926.251(a)(6); Crane 220
-      - shape!: Rope shape | No kinks, crushing, birdcaging or core showing | 1926.251(a)(6); 1910.184(f)(5); Crane 220; Crane 215
+      - wires!: Broken wires | No broken strand or group of broken wires along the length. Look; never slide a hand along it | 1926.251(a)(6); Crane 220
+      - shape!: Rope shape | No kinks, crushing, birdcaging, thin spots or core showing | 1926.251(a)(6); 1910.184(f)(5); Crane 220; Crane 215
       - rust!: Rust and heat marks | No pitting, stiffness, blueing or arc strikes | 1910.184(f)(5); Crane 215
       - eyes!: Eyes, ferrules and splices | An eye or fitting at each end, not made with clips; no cracks, slip or bare wire ends | 1926.251(c)(2); 1926.251(c)(4); Crane 219
-      - fittings, knots
+      - sling-ends
     monthly:
+      - wire-count!: Broken wire count | Within the US limits of 9 in one lay, 4 in one strand of a lay, and 10 % in 8 diameters | 1910.184(f)(5)(i); 1926.251(c)(4)(iv)
       - broken-share!: Share of wires broken in one lay | Worst lay, without filler wires, in whole per cent rounded down. Japan rejects at 10 | = % 0..9 | Crane 215
       - thinning!: Sling diameter lost | Worst point against the nominal size; enter 0 if none. Japan's limit is 7 % | = % 0..7 | Crane 215
       - outer-wires!: Outer wire wear | Flats are less than a third of the wire's thickness, the US limit | 1910.184(f)(5)(ii)
-      - thimbles: Thimbles | Tight in the eye and not collapsed
+      - hook-spread | 1910.184(f)(5)(vi)
+      - thimbles!: Thimbles | Tight in the eye and not collapsed
       - storage, records
   chain-sling:
     name: Chain sling
@@ -35,14 +41,14 @@ types:
     pre_use:
       - chain-tag!: Chain tag | Shows size, grade, rating and maker, and covers the load at this angle | 1926.251(b)(1)
       - master-link!: Master and coupling links | No cracks or distortion; pins retained; no bolts or home-made links | 1926.251(b)(3); 1910.184(e)(9)
-      - links!: Chain links | Each hinges freely, with no cracks, bends, gouges or heat marks | 1926.251(a)(6); Crane 220; Crane 216
+      - links!: Chain links | Each hinges freely, with no cracks, bends, gouges, heat marks or wear where links bear | 1926.251(a)(6); Crane 220; Crane 216
       - legs!: Leg lengths | Matching legs hang level, with no sign of stretch
       - shorteners!: Shortening clutches, if fitted | Unspread, with the chain seated the right way
-      - fittings, knots
+      - sling-ends
     monthly:
       - stretch!: Chain stretch | Against the length when made; enter 0 if none. Japan's limit is 5 % | = % 0..5 | Crane 216
       - link-wear!: Link diameter lost | At the most worn bearing point. Japan's limit is 10 % | = % 0..10 | Crane 216
-      - hook-spread
+      - hook-spread | 1910.184(e)(9)(ii)
       - yearly!: Recorded link-by-link inspection | Within the last 12 months, the US interval | 1926.251(b)(6)
       - records
   webbing-sling:
@@ -55,11 +61,11 @@ types:
       - stitching!: Stitching | No broken, pulled or worn threads at the laps | 1926.251(e)(8)
       - eyes!: Sewn eyes | Linings whole; not worn through or splitting
       - burns | 1926.251(e)(8)
-      - fittings, knots
-      - sleeves: Edge protection | Sleeves or pads are at hand for every sharp corner
+      - sling-ends
+      - sleeves
     monthly:
       - sun!: Sun damage | Not bleached or brittle; fibres do not flake when rubbed
-      - grit!: Abrasion and grit | Weave still distinct; no ground-in grit or set cement
+      - grit: Abrasion and grit | Weave still distinct; no ground-in grit or set cement
       - storage, records
   round-sling:
     name: Round sling
@@ -70,7 +76,9 @@ types:
       - cover!: Outer sleeve | No cut or hole that shows the core yarns | 1926.251(a)(1); Crane 220; Crane 218
       - core!: Core, felt by hand | Even all the way round, with no lumps, thin spots or hard patches
       - seam!: Sleeve seam | Closed along its whole length
-      - burns, knots
+      - burns
+      - untied!: Knots and joins | Not knotted, twisted, or tied to another sling
+      - sleeves
     monthly:
       - length!: Length against the label | Matches within the maker's tolerance; any overload tell-tale is showing as new
       - bearing: Bearing points | Not glazed or bunched from undersized hooks
@@ -85,12 +93,12 @@ types:
       - inside!: Between the strands | Clean, with no powder, mould or rot | 1926.251(d)(6)
       - strands!: Strand size and lay | Even and round along the whole length | 1926.251(d)(6)
       - burns | 1926.251(d)(6)
-      - fittings, knots
+      - sling-ends
     monthly:
       - splices!: Eye splices | Tucks tight and not drawing out
       - ends: Rope ends | Whipped or sealed
       - supple!: Feel of the rope | Supple; fibres do not snap when scratched
-      - storage, register
+      - storage, records
   shackle:
     name: Shackle
     category: material
@@ -102,8 +110,8 @@ types:
       - thread!: Pin seating | Screws fully home by hand; a bolt type has its nut and split pin
       - heat!: Weld and heat marks | None on the bow or pin
     monthly:
-      - crown: Bow thickness at the crown | Above the maker's discard size | = mm
-      - pin-size: Pin diameter at the worn point | Above the maker's discard size | = mm
+      - crown!: Bow thickness at the crown | Above the maker's discard size | = mm
+      - pin-size!: Pin diameter at the worn point | Above the maker's discard size | = mm
       - threads!: Threads, cleaned | Full and unstripped, with no pitting
       - records
   lifting-hook:
@@ -117,7 +125,7 @@ types:
       - latch!: Latch or self-locking trigger, if fitted | Closes fully on the tip and stays shut
       - eye!: Eye or swivel | Round, free to turn and securely retained
     monthly:
-      - hook-spread
+      - hook-spread | 1910.184(e)(9)(ii); 1910.184(f)(5)(vi)
       - twist!: Hook twist | US limit for sling hooks is 10 degrees; many makers allow none | = degrees 0..10 | 1910.184(e)(9)(ii)
       - saddle!: Saddle wear | Within the maker's limit, with no groove
       - records
@@ -162,7 +170,7 @@ types:
       - fittings
     monthly:
       - groove!: Sheave groove | Fits the gauge, with no rope imprint
-      - centre-pin!: Centre pin and bearing | Greased and locked, with no wobble
+      - centre-pin!: Centre pin and bearing | Locked, with no wobble
       - cheeks!: Cheek plates | Not spread; the rope cannot slip beside the sheave
       - records
   plate-clamp:
@@ -174,7 +182,7 @@ types:
       - teeth!: Cam and pad teeth | Sharp, unchipped and free of paint, grease and scale | 1926.251(a)(1)
       - body!: Clamp body and eye | No cracks; the jaw is not spread | 1926.251(a)(1)
       - lock!: Locking lever and spring | Snaps shut and holds the cam on the plate
-      - bite!: Trial lift | No slip with the plate fully home and just off the ground
+      - bite!: Trial lift | With hands and feet clear, no slip with one plate fully home and just off the ground
     monthly:
       - flats!: Tooth wear | Flats are within the maker's limit
       - pins!: Cam pin and links | Straight and retained, with little play
@@ -191,7 +199,7 @@ types:
       - pull!: Line of pull | Within the angle that the maker allows; a trolley has end stops
     monthly:
       - bar!: Suspension bar | No groove, bend or crack
-      - thread: Screw thread and nuts | Greased and running freely, with no stripped turns
+      - thread!: Screw thread and nuts | Run freely, with no stripped turns
       - pivots!: Side plates and pivots | Flat, with tight bolts and round holes
       - records
   block-grab:
@@ -204,7 +212,7 @@ types:
       - arms!: Scissor arms and pivots | Straight and uncracked, with every pin retained | 1926.251(a)(1)
       - width!: Jaw setting | Pinned at a width that suits the load
       - net!: Safety net or cage, for packs | Untorn and fitted under the load
-      - grip!: Trial grip | The latch changes over, and the load holds just off the ground
+      - grip!: Trial grip | With hands and feet clear, the latch changes over and the load holds just off the ground
     monthly:
       - rubbers!: Pad thickness | Above the maker's limit, with no metal showing
       - changeover: Changeover latch | Clean, with unworn cam faces
@@ -222,7 +230,7 @@ types:
       - balance!: Balance | Hangs level, with top slings at the designed angle
     monthly:
       - straightness!: Straightness by string line | Bow is within the maker's limit in both planes
-      - sections!: Inside telescopic sections | Drained, with no rust scale or oval holes
+      - sections: Inside telescopic sections | Drained, with no rust scale or oval holes
       - frame, proof, records
   lifting-magnet:
     name: Lifting magnet
@@ -233,8 +241,8 @@ types:
       - poles!: Pole faces | Flat, clean and free of burrs
       - lugs
       - lever!: On lever or supply cable | The lever locks on, or the cable and plug are undamaged
-      - backup!: Backup battery and alarm, if electric | Charged; the alarm sounds when the supply is cut
-      - hold!: Trial hold | The load stays flat and firm just off the ground
+      - backup!: Backup battery and alarm, if electric | Charged; with no load on the magnet, the alarm sounds when the supply is cut
+      - hold!: Trial hold | With hands and feet clear, the load stays flat and firm just off the ground
     monthly:
       - breakaway!: Breakaway test record | In date and at or above the maker's figure
       - case: Magnet case | Uncracked and dry, with no overheating marks
@@ -251,7 +259,7 @@ types:
       - power: Battery or engine | Charged or fuelled for the whole job
       - lugs
       - warning!: Low-vacuum warning | Sounds or flashes until the gauge reaches the safe zone
-      - leak!: Leak-down test | With the pump off, each gauge stays in the safe zone for the maker's time
+      - leak!: Leak-down test | On a load resting on the ground, pump off, each gauge stays in the safe zone for the maker's time
     monthly:
       - filter: Vacuum filter and water trap | Clean and drained
       - release!: Release control | Needs two deliberate actions
@@ -266,10 +274,10 @@ types:
       - lugs
       - floor!: Floor and sides | No holes or broken mesh that anything could fall through
       - catch!: Gate or tipping catch | Locks shut, with its safety pin in
-      - fill!: Contents | Below the rim and unable to shift; nothing stuck underneath
+      - fill!: Contents | Below the rim and unable to shift; nothing loose on the outside
     monthly:
       - bail!: Bail arm and trunnions, if fitted | Straight and retained, with little wear
-      - underside!: Underside and fork pockets | No rust holes or cracked bearers
+      - underside!: Underside and fork pockets | Seen with it tipped or on stands, never hanging, there are no rust holes or cracked bearers
       - proof, records
   bulk-bag:
     name: Bulk bag
@@ -280,7 +288,7 @@ types:
       - loops!: Lifting loops | Uncut and untwisted; every loop is used and hangs upright | 1926.251(a)(1); Crane 220
       - seams!: Seams and base | No split stitching, holes or spilling
       - fabric!: Bag fabric | Not faded, flaking or brittle from the sun
-      - spout: Discharge spout, if fitted | Tied shut
+      - spout!: Discharge spout, if fitted | Tied shut
     monthly:
       - age!: Time outdoors | Within the maker's exposure limit
       - stack!: Stacked bags | Stepped back and upright, with no slumping
@@ -296,6 +304,7 @@ types:
       - rails!: Rails, mesh and grab rail | Complete and unbent; the floor is sound
       - gate!: Basket gate | Opens inwards and latches by itself
       - anchors!: Harness anchors | Marked and uncracked, with a harness for each rider
+      - crane-ready!: Crane set for lifting people | Anti two-block stops the hoist; free fall is locked out; the hook latch is locked shut
       - wind!: Wind and signals | Wind is within the lift plan's limit; the radio works | 1926.1431(k)(8)(i)
       - trial!: Unmanned trial lift | Made this shift, with test weight, to every work position | 1926.1431(h)
       - after-trial!: Crane, ground and basket after the trial | No defect or settlement; ropes seated; test weight removed | 1926.1431(h)

@@ -1,64 +1,68 @@
 family: Scaffolds and ladders
 shared:
-  stiles!: Side rails (stiles) | Straight, with no splits, dents, corrosion or sharp edges | 1926.1053(b)(16); 1926.1053(a)(11); OSH 527
+  stiles!: Side rails (stiles) | Straight, with no splits, dents, corrosion or sharp edges | 1926.1053(b)(16); 1926.1053(a)(11)
   rungs!: Rungs or treads | All present, tight and unbent; free of oil, mud and ice | 1926.1053(b)(16); 1926.1053(b)(2)
   ladder-feet!: Ladder feet | All present with grip left, standing on firm, level, non-slip ground | 1926.1053(b)(6)
-  ladder-wires!: Live electrical parts nearby | None within reach, or the side rails are clean, dry and non-conductive | 1926.1053(b)(12)
+  ladder-wires!: Live electrical parts nearby | No overhead line within reach, even when carried; near other live parts, rails are dry and non-conductive | 1926.1053(b)(12)
   ladder-label: Duty label and ID tag | Readable, and the rating suits site work with tools
   ladder-material!: Rail material, close up | No cracks at rivets, bare glass fibre or rot; no paint hiding the surface | 1926.1053(b)(15); 1926.1053(a)(12)
-  scaffold-tag!: Scaffold tag | Shows it as complete, inspected within 7 days (the GB interval) and since any storm or change | WAHR 12(4); OSH 567
-  footing!: Base plates and sole boards | Under every leg, on firm ground, with no sinking, sliding or digging nearby | 1926.451(f)(3); 1926.451(c); OSH 567
-  ties!: Ties and bracing | All in place and tight; none taken out by other trades | 1926.451(f)(3); 1926.451(c); OSH 567
+  scaffold-tag!: Scaffold tag | Shows it as complete, inspected within 7 days (the GB interval) and since any storm or change | WAHR 12(4)
+  footing!: Base plates and sole boards | Under every leg, on firm ground, with no sinking, sliding or digging nearby | 1926.451(f)(3); 1926.451(c)
+  ties!: Ties and bracing | All in place and tight; none taken out by other trades | 1926.451(f)(3); 1926.451(c)
   access!: Way up | Ladder or stair is fixed and clear; gates and hatches close | 1926.451(e)(1)
-  decking!: Working deck | Fully boarded and held down, with no splits, traps or wide gaps | 1926.451(f)(3); 1926.451(b); OSH 567; WAHR 13
+  decking!: Working deck | Fully boarded and held down, with no splits, traps or wide gaps | 1926.451(f)(3); 1926.451(b); WAHR 13
   guardrails!: Top and middle rails | Fixed along every open side and end | 1926.451(f)(3); 1926.451(g)(4); OSH 567; WAHR 13
-  toeboards: Toeboards and brick guards | Fixed wherever something could fall on people below | 1926.451(h)(4); OSH 567
-  loading!: Load on the deck | Within the posted class, with a clear walkway free of ice and debris | 1926.451(f)(1); 1926.451(f)(8); 1926.451(f)(13)
+  toeboards: Toeboards and brick guards | Fixed wherever something could fall on people below | 1926.451(h)(4)
+  loading!: Load on the deck | Within the posted class, with no ice, snow or build-up of debris | 1926.451(f)(1); 1926.451(f)(8); 1926.451(f)(13)
   clearance:
     - power-lines | 1926.451(f)(6)
   working-lift: [ties, access, decking, guardrails, toeboards, loading, clearance]
   design!: Match to the design | Height, bays, ties and any sheeting are as drawn or as the maker's guide shows
   rail-height!: Top rail height, by tape | At its lowest, at least 950 mm in GB, 38 in in the US, or 85 cm on a non-frame scaffold in Japan | OSH 563; WAHR Sch. 2 para 3(a); 1926.451(g)(4)(ii)
+  gaps: Gaps between rails and between boards | Rails at most 470 mm apart in GB; boards at most 1 in apart in the US, or 3 cm in Japan | WAHR Sch. 2 para 3(c); 1926.451(b)(1); OSH 563
+  reports: Inspection reports | A named inspector recorded a full check after each storm, earthquake or change, and weekly in GB | OSH 567; WAHR 12(7)
   anchors!: Tie anchors | Tight in sound masonry, with pull tests recorded
   sheeting: Netting and sheeting, if fitted | Tied at every point, untorn and not holding debris
-  corrosion!: Corrosion | No pitting, flaking or holes, above all at the feet and welds
-  scaffold-monthly: [design, anchors, corrosion, sheeting, rail-height]
+  corrosion!: Corrosion | No deep pitting, flaking metal or holes, above all at the feet and welds
+  scaffold-monthly: [design, anchors, corrosion, sheeting, rail-height, gaps, reports]
 types:
   extension-ladder:
     name: Extension ladder
     category: material
     aliases: ladder, extending ladder, double ladder, triple ladder, rope-operated ladder, sliding ladder, hashigo
     pre_use:
-      - stiles, rungs, ladder-feet
+      - stiles | OSH 527
+      - rungs, ladder-feet
       - rung-locks!: Rung locks | Both hook fully over a rung and hold the upper section | 1926.1053(b)(16)
       - overlap!: Section overlap | At least the overlap marked by the maker; guide brackets hold both rails
-      - lean!: Angle and tie | About 1 out for 4 up; tied or footed; reaches well above the landing | 1926.1053(b)(1); 1926.1053(b)(5)(i)
+      - lean!: Angle and tie | About 1 out for 4 up; tied or footed; for access, 3 ft (US) above the landing or beside a handhold | 1926.1053(b)(1); 1926.1053(b)(5)(i)
       - ladder-wires
     monthly:
       - ladder-label, ladder-material
       - rung-joints!: Rung joints | No rung turns or shifts when twisted by hand
       - halyard: Rope and pulley, if fitted | Rope unfrayed and tied off; pulley turns freely
-      - slide: Sliding sections | Extend fully without binding; end stops prevent them parting
+      - slide!: Sliding sections | Extend fully without binding; end stops prevent them parting
   stepladder:
     name: Stepladder
     category: material
     aliases: steps, step ladder, A-frame ladder, platform ladder, swingback steps, kyatatsu
     pre_use:
       - stiles, rungs, ladder-feet
-      - spreaders!: Spreaders | Both open fully and lock, with no bent bars or loose rivets | 1926.1053(a)(8); OSH 528
-      - top-cap: Top cap or platform | Uncracked, firmly fixed and lying flat when open
+      - spreaders!: Spreaders | Both open fully and lock, with no bent bars or loose rivets | 1926.1053(a)(8)
+      - top-cap!: Top cap or platform | Uncracked, firmly fixed and lying flat when open
       - wobble!: Stance when open | All four feet touch the ground, with no rocking or sway
       - ladder-wires
     monthly:
       - ladder-label, ladder-material
       - hinges!: Top hinges | Open smoothly with no side play; every rivet and bolt is tight
-      - braces: Rear and tread braces | Straight and fixed at both ends
+      - braces!: Rear and tread braces | Straight and fixed at both ends
   straight-ladder:
     name: Straight ladder
     category: material
     aliases: ladder, single ladder, pole ladder, leaning ladder, access ladder, job-made ladder, hashigo
     pre_use:
-      - stiles, rungs, ladder-feet
+      - stiles | OSH 527
+      - rungs, ladder-feet
       - lashing!: Top lashing | Both rails are tied to something solid, at about 1 out for 4 up | 1926.1053(b)(5)(i); OSH 527
       - handhold!: Handhold at the landing | Rails reach 3 ft (US) or 60 cm (Japan) above it, or there is a fixed grab rail | 1926.1053(b)(1); OSH 556
       - approach: Top and bottom landings | Clear of materials, and barriered from doors and traffic | 1926.1053(b)(8); 1926.1053(b)(9)
@@ -67,13 +71,14 @@ types:
       - ladder-label, ladder-material
       - tie-rods!: Tie rods or rung fixings | Tight under every rung that has one; no pulled nails
       - bow!: Bow and twist | Sighted along the rails, it is straight
-      - lashing-wear: Lashings and clamps | Not chafed, rotten or rusted
+      - lashing-wear!: Lashings and clamps | Not chafed, rotten or rusted
   combination-ladder:
     name: Combination or telescopic ladder
     category: material
     aliases: ladder, combination ladder, telescopic ladder, folding ladder, multi-purpose ladder, articulated ladder
     pre_use:
-      - stiles, rungs, ladder-feet
+      - stiles | OSH 527
+      - rungs, ladder-feet
       - locks!: Hinge and section locks | Every one shows fully locked on both sides | 1926.1053(b)(16)
       - stabiliser!: Stabiliser bar | Fitted and tight
       - shape!: Set-up shape | One that the maker's label shows, with any restraint straps taut
@@ -91,6 +96,7 @@ types:
       - ridge-hook!: Ridge hook | Bolted tight and bearing on the far slope, not on the ridge tiles
       - bearers!: Bearers | All present and resting on sound roofing
       - reach!: Reach to the eaves | Long enough to step on from a tied ladder or scaffold
+      - fall-guard!: Protection from a fall | Eaves are guarded or a harness is anchored; rooflights and fragile sheets are covered
       - ladder-wires
     monthly:
       - ladder-label, ladder-material
@@ -102,8 +108,8 @@ types:
     aliases: scaffold, scaffolding, walk-through frame, mason frame, H-frame scaffold, A-frame scaffold, biti, wakugumi ashiba
     pre_use:
       - scaffold-tag, footing
-      - frames!: End frames | Plumb, with no bent legs or cracked welds | OSH 567
-      - stack-pins!: Stacking pins and arm locks | Each joint is fully seated and locked against lifting | OSH 567
+      - frames!: End frames | Plumb, with no bent legs or cracked welds | 1926.451(f)(3)
+      - stack-pins!: Stacking pins and arm locks | Each joint is fully seated and locked against lifting | 1926.451(f)(3)
       - cross-braces!: Cross braces | On both faces of each bay, with every gravity lock closed | OSH 567
       - working-lift
     monthly:
@@ -117,9 +123,9 @@ types:
     aliases: scaffold, scaffolding, tube and fitting, tube and clamp, tube and clip, independent scaffold, putlog scaffold, tankan ashiba
     pre_use:
       - scaffold-tag, footing
-      - standards!: Standards | Plumb and undented, with joints staggered | OSH 567
-      - ledgers!: Ledgers and transoms | Level and all present, supporting each board end | OSH 567
-      - couplers!: Couplers | Closed and tight, with no slip marks on the tube | OSH 567
+      - standards!: Standards | Plumb and undented, with joints staggered | 1926.451(f)(3)
+      - ledgers!: Ledgers and transoms | Level and all present, supporting each board end | 1926.451(f)(3)
+      - couplers!: Couplers | Closed and tight, with no slip marks on the tube | 1926.451(f)(3)
       - working-lift
     monthly:
       - torque!: Coupler tightness, sampled | A sample on each lift is at the maker's torque
@@ -132,8 +138,8 @@ types:
     aliases: scaffold, scaffolding, modular scaffold, ringlock, cuplock, Cuplok, Kwikstage, quick stage, Layher, kusabi ashiba, Bike ashiba
     pre_use:
       - scaffold-tag, footing
-      - spigots!: Standards and spigots | Plumb and fully seated, pinned where uplift is possible | OSH 567
-      - wedges!: Wedges or cups | Driven tight at every ledger and transom end | OSH 567
+      - spigots!: Standards and spigots | Plumb and fully seated, pinned where uplift is possible | 1926.451(f)(3)
+      - wedges!: Wedges or cups | Driven tight at every ledger and transom end | 1926.451(f)(3)
       - hop-ups!: Hop-up brackets | Locked on, tied together and fully boarded
       - working-lift
     monthly:
@@ -156,9 +162,9 @@ types:
     monthly:
       - design
       - welds!: Frame tubes and welds | No dents, cracks or crushed rungs
-      - legs!: Adjustable legs | Threads clean, holding, and used only for levelling
-      - triggers: Brace claws | Triggers spring shut by themselves
-      - rail-height
+      - legs: Adjustable legs | Threads clean, holding, and used only for levelling
+      - triggers!: Brace claws | Triggers spring shut by themselves
+      - rail-height, gaps, reports
   hanging-scaffold:
     name: Hanging scaffold
     category: material
@@ -171,13 +177,13 @@ types:
       - sway!: Sway bracing | All in place; the deck does not swing | OSH 568
       - access
       - decking, guardrails, toeboards | OSH 568
-      - loading
+      - loading, clearance
       - under-net!: Net or sheet below | Closed at every edge and free of debris
     monthly:
       - design, corrosion
       - chain-stretch!: Hanger chain stretch | Against the length when made; N/A if there are no chains. Japan's limit is 5 % | = % 0..5 | OSH 574
-      - hanger-wear!: Hanger wear | In Japan, links have lost at most 10 % of their diameter, and ropes at most 7 % | OSH 574
-      - rail-height
+      - hanger-wear!: Hanger wear | In Japan, links have lost at most 10 % of their diameter, and ropes 7 %, with under 10 % of wires broken | OSH 574
+      - rail-height, gaps, reports
   bracket-scaffold:
     name: Bracket or pump jack scaffold
     category: material
@@ -192,7 +198,7 @@ types:
       - design, corrosion
       - fixings!: Bracket bolts and bearing points | Tight, with no crushing or pull-through
       - pole-faces!: Pole faces and splices | Not worn smooth, split or loose
-      - rail-height
+      - rail-height, gaps, reports
   scaffold-boards:
     name: Scaffold boards
     category: material
@@ -201,7 +207,7 @@ types:
       - splits!: Splits and knots | No long splits, large loose knots or cracks across the grain | 1926.451(f)(3)
       - cuts!: Cuts and holes | No saw cuts, notches, burns or drilled holes
       - ends!: End bands or hooks | Fixed tight, with no cracks or sharp edges
-      - flat!: Flatness | Lies without rocking; metal decks are not creased
+      - flat: Flatness | Lies without rocking; metal decks are not creased
       - surface: Walking face | Free of nails, oil, mortar and paint that hides defects
     monthly:
       - rot!: Rot | Timber is firm when probed, with no fungus or peeling layers
@@ -215,7 +221,7 @@ types:
     pre_use:
       - tubes!: Tubes | Straight and undented, with square, unsplit ends | 1926.451(f)(3)
       - bodies!: Coupler bodies and flaps | Uncracked and undistorted; hinge rivets tight
-      - bolts!: Coupler bolts and nuts | Threads whole; nuts run freely
+      - bolts: Coupler bolts and nuts | Threads whole; nuts run freely
       - plates!: Base plates and jacks | Flat, with straight stems and working nut stops
       - heat!: Flame cuts and welds | None on any tube or fitting
     monthly:
@@ -246,9 +252,9 @@ types:
       - standing!: Trestle feet | Flat on a firm floor, not on blocks or bricks | 1926.451(f)(3)
       - pins!: Height pins | The maker's pins, at the same height on every trestle
       - spacing!: Trestle spacing | Within the boards' span, with no long overhang to tip
-      - decking
+      - access, decking
       - rails!: Handrail kit | Fitted wherever a fall could injure | WAHR 13
-      - loading
+      - loading, clearance
     monthly:
       - holes!: Pin holes | Round and untorn
       - inner: Inner frames | Slide freely and are straight
@@ -276,21 +282,23 @@ types:
       - walkway!: Walking surface | Whole, clear and not slippery, with no trip at either end | WAHR 13
       - cleats!: Cleats, if steep | All present and firmly fixed | OSH 552
       - side-rails!: Side rails | Top and middle rails are firm along each open side | OSH 552; WAHR 13
-      - toeboards
+      - edge-boards: Edge boards | Fixed wherever something could fall on people below
     monthly:
-      - slope!: Slope | Japan allows up to 30 degrees without steps, and needs cleats above 15 | = degrees 0..30 | OSH 552
+      - slope!: Slope | N/A if stepped. Japan allows up to 30 degrees, and needs cleats above 15 | = degrees 0..30 | OSH 552
       - sag!: Main beams | No sag, cracks or rot
-      - corrosion, rail-height
+      - corrosion
+      - rail-height!: Side rail height, by tape | At its lowest, at least 950 mm in GB, 39 in in the US, or 85 cm in Japan | OSH 552; WAHR Sch. 2 para 3(a); 1926.502(b)(1)
   loading-platform:
     name: Loading platform
     category: material
     aliases: loading bay, outrigger platform, landing deck, crane loading deck, work gantry, kōdai, niuke stage
     pre_use:
+      - scaffold-tag
       - props!: Props, anchors or legs | Tight, plumb and locked, with no movement at the slab | 1926.451(f)(3)
       - load-sign!: Load sign | Readable, and what stands on the deck is within it
       - guardrails | OSH 575-8
       - gate!: Loading gate | Protects the edge both when open and when shut
-      - decking, toeboards
+      - decking, toeboards, clearance
       - rolling-lock!: Rolling deck lock, if retractable | Pinned in the in or out position
     monthly:
       - design
