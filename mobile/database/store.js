@@ -9,11 +9,7 @@ export function createStore({ storage, tabs, server, userId }) {
   const owner = { server, userId };
   let lastTurn = Promise.resolve();
 
-  async function put(entity, id, data) {
-    const key = keyOf(owner, entity, id);
-    await storage.setItem(key, encode(data));
-    tabs?.announce(key);
-  }
+  const put = (entity, id, data) => storage.setItem(keyOf(owner, entity, id), encode(data));
 
   return {
     storage,
@@ -21,7 +17,7 @@ export function createStore({ storage, tabs, server, userId }) {
     owns: (entry) => entry.server === server && entry.userId === userId,
 
     inTurn(work) {
-      const turn = lastTurn.then(() => (tabs ? tabs.withLock('eqi-store', work) : work()));
+      const turn = lastTurn.then(() => (tabs ? tabs.withStorage(work) : work()));
       lastTurn = turn.catch(() => {});
       return turn;
     },
@@ -38,10 +34,6 @@ export function createStore({ storage, tabs, server, userId }) {
       await makingRoom(storage, () => put(entity, id, data));
     },
 
-    async remove(entity, id) {
-      const key = keyOf(owner, entity, id);
-      await storage.removeItem(key);
-      tabs?.announce(key);
-    },
+    remove: (entity, id) => storage.removeItem(keyOf(owner, entity, id)),
   };
 }

@@ -121,7 +121,7 @@ export async function openWorkspace({ storage, api, clock, photoFiles, tabs, ser
   }
 
   async function hearOtherTab(key) {
-    if (key.server !== server) return;
+    if (key?.server !== server) return;
     const isWork = key.name === DRAFT.name || key.name === RECORD.name;
     if (!store.owns(key)) return isWork && held.setOthers(await readOthersWork(store));
     if (key.name === DRAFT.name) await drafts.reload(key.id);
@@ -132,7 +132,7 @@ export async function openWorkspace({ storage, api, clock, photoFiles, tabs, ser
     takeOverTimer = clock.setTimeout(sender.flush, OTHER_TABS_TURN_MS);
   }
 
-  const stopHearing = tabs?.onAnnounce((key) => hearOtherTab(parseKey(key)).catch(() => {}));
+  const stopHearing = tabs?.onChange((key) => hearOtherTab(parseKey(key)).catch(() => {}));
   held.setOthers(loaded.others);
   holdDraftReports();
   if (loaded.isNew) keeper.saveAccount();

@@ -12,7 +12,7 @@ const JPEG = await sharp({ create: { width: 8, height: 8, channels: 3, backgroun
   .toBuffer();
 
 /** AsyncStorage at its least helpful: Android's limit on a value, and the browser's quota and batches. */
-function createStorage(phone, pause) {
+function createStorage(phone, pause, tabs) {
   const { values } = phone;
   async function getItem(key) {
     await pause();
@@ -23,6 +23,7 @@ function createStorage(phone, pause) {
     await pause();
     phone.beforeWrite?.(key, value);
     await pause(0);
+    tabs?.tellOthers(key);
     if (value === null) return void values.delete(key);
     const growth = value.length - (values.get(key)?.length ?? -key.length);
     if (phone.quota && growth > 0 && phone.usedCharacters() + growth > phone.quota)
@@ -81,7 +82,7 @@ export function createPhone({ server, clock, adapter }) {
       const api = createClient({ server, token, onSignInEnded: () => (phone.signInsEnded += 1) });
       api.defaults.adapter = (config) => (own.dead ? NEVER : adapter(config).finally(() => whileAlive()));
       phone.api = api;
-      phone.storage = createStorage(phone, pause);
+      phone.storage = createStorage(phone, pause, tabs);
       return openWorkspace({
         server,
         member,
@@ -119,10 +120,11 @@ export function createBrowser() {
         );
         return turn;
       },
-      announce(key) {
+      withStorage: (work) => tabs.withLock('storage', work),
+      tellOthers(key) {
         for (const [tab, listener] of listeners) if (tab !== tabs) queueMicrotask(() => listener(key));
       },
-      onAnnounce(listener) {
+      onChange(listener) {
         listeners.set(tabs, listener);
         return () => listeners.delete(tabs);
       },
