@@ -67,7 +67,7 @@ test('checks 5 and 6: a stop-use NG with a photo stops the machine, and a correc
   await tap(repairer.page, 'Send correction');
   await shown(repairer.page, 'Return MC-003 to service?').waitFor();
   assert.equal(await craneStatus(), 'out_of_service');
-  await tap(repairer.page, 'It is repaired and safe');
+  await tap(repairer.page, 'It is repaired');
   await shown(repairer.page, 'Correction on MC-003 sent').waitFor();
   await shown(repairer.page, 'Do not use').waitFor({ state: 'hidden' });
   await repairer.screenshot('fault-corrected');

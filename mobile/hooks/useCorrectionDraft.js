@@ -4,8 +4,9 @@ import { correctionSchema } from '@eqi/core/schemas/faults';
 import { findProblem, hasDetails } from '@eqi/core/sheet';
 import { announceSubmission } from '../components/checklist/SubmissionNotice.js';
 import { confirm } from '../components/Modal/questions.js';
-import { useSiteView, useWorkspace } from '../context/WorkspaceContext.js';
+import { useWorkspace } from '../context/WorkspaceContext.js';
 import { machineOf, startDraft, useFaultDraft } from './useFaultDraft.js';
+import { useFault } from './useFaults.js';
 import { useToday } from './useMachines.js';
 
 // A report in a draft may yet say something else, so no repair can answer it.
@@ -25,36 +26,34 @@ export function startCorrectionDraft(site, fault) {
   };
 }
 
-/** Whether this correction, with those that wait to be sent, covers the last report that stops the machine. */
-function returnsToService(view, { machine_id, covers }) {
-  const stopping = view
-    .faultsOf(machine_id)
-    .flatMap(({ reports, queued_corrections }) =>
-      reports.filter(
-        (report) =>
-          isStopUse(report) &&
-          !report.covered &&
-          !queued_corrections.some((queued) => queued.covers.includes(report.id)),
-      ),
-    );
-  const isRetired = view.machineById(machine_id)?.status === 'retired';
-  return !isRetired && stopping.length > 0 && stopping.every((report) => covers.includes(report.id));
-}
+const stoppingReports = (fault) =>
+  standingReports(fault).filter((report) => isStopUse(report) && !report.covered);
 
-const confirmReturn = ({ mgmt_no }) =>
-  confirm({
-    title: `Return ${mgmt_no} to service?`,
-    message:
-      'Send this only if the repair is finished and the machine is safe to use. “Parts ordered” is no repair.',
-    label: 'It is repaired and safe',
+/**
+ * Asks before a correction clears a stop-use report. It asks even if another fault stops the machine,
+ * since that one may have been corrected already.
+ */
+function confirmRepair(view, fault, { machine, machine_id, covers }) {
+  if (!fault || !stoppingReports(fault).some(({ id }) => covers.includes(id))) return true;
+  const covered = (other) => [...covers, ...other.queued_corrections.flatMap((queued) => queued.covers)];
+  const staysStopped =
+    view.machineById(machine_id)?.status === 'retired' ||
+    view
+      .faultsOf(machine_id)
+      .some((other) => stoppingReports(other).some(({ id }) => !covered(other).includes(id)));
+  return confirm({
+    title: staysStopped ? 'Is the repair finished?' : `Return ${machine.mgmt_no} to service?`,
+    message: `Send this only if the work is done: “parts ordered” is no repair.${staysStopped ? ` It does not by itself return ${machine.mgmt_no} to service.` : ''}`,
+    label: 'It is repaired',
     dismissLabel: 'Not yet',
   });
+}
 
 /** A correction being written. `fault` is there while it is open, and `unseen` are its reports that came since. */
 export function useCorrectionDraft(initial) {
   const workspace = useWorkspace();
-  const open = useSiteView().faultById(initial.fault_id);
-  const fault = open?.status === 'open' ? open : undefined;
+  const { data } = useFault(initial.fault_id);
+  const fault = data?.status === 'open' ? data : undefined;
   // The fault's day is ahead of today only on a phone whose clock is behind.
   const days = { min: initial.first_day, max: [initial.first_day, useToday()].sort().at(-1) };
 
@@ -75,8 +74,6 @@ export function useCorrectionDraft(initial) {
     announceSubmission(`Correction on ${machine.mgmt_no}`, [id], { isCheck: false });
   }
 
-  const agree = (draft) =>
-    !returnsToService(workspace.getState().view, draft) || confirmReturn(draft.machine);
   return {
     ...form,
     fault,
@@ -85,6 +82,6 @@ export function useCorrectionDraft(initial) {
       ? standingReports(fault).filter(({ id, covered }) => !covered && !initial.covers.includes(id))
       : [],
     change: (changes) => form.change((draft) => ({ ...draft, ...changes })),
-    send: () => form.send(queue, agree),
+    send: () => form.send(queue, (draft) => confirmRepair(workspace.getState().view, fault, draft)),
   };
 }

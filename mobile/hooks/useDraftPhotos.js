@@ -2,6 +2,7 @@
 // then, whatever screen is showing. Its owner is a report in the draft, or the draft itself.
 import { MAX_PHOTOS } from '@eqi/core/limits';
 import { changeReport } from '@eqi/core/sheet';
+import { sortedBy } from '@eqi/core/text';
 import { useEffect, useState } from 'react';
 import { ask, tell } from '../components/Modal/questions.js';
 import { pickPhotos, storePictures } from '../components/photos/pickPhotos.js';
@@ -14,6 +15,9 @@ const NO_OWNER = 'Its report was sent or discarded before the photo was ready.';
 
 /** The photos being chosen or resized: `{draftId, ownerId, done}`, where `done` gives a problem or null. */
 const arrivals = createStore([]);
+
+// Android can rebuild the screens behind the camera, and the workspace with them.
+let newestWorkspace = null;
 
 function findOwner(workspace, { draftId, ownerId }) {
   const draft = findDraft(workspace.getState(), draftId);
@@ -29,14 +33,16 @@ function changeOwner(workspace, target, changes) {
   );
 }
 
-async function attach(workspace, target, { ids, problem }) {
+async function attach(workspaceAtTap, target, { ids, problem }) {
+  const workspace = findOwner(newestWorkspace, target) ? newestWorkspace : workspaceAtTap;
   const owner = findOwner(workspace, target);
   if (!owner) {
     if (ids.length > 0) tell({ title: 'The photo was not added', message: NO_OWNER });
     return problem;
   }
   const photo_ids = [...owner.photo_ids, ...ids.slice(0, roomIn(owner))];
-  return changeOwner(workspace, target, { photo_ids, awaits_photo: undefined }).then(
+  const laterMark = owner.picker_opened_at > target.openedAt ? owner.picker_opened_at : undefined;
+  return changeOwner(workspace, target, { photo_ids, picker_opened_at: laterMark }).then(
     () => (ids.length > roomIn(owner) ? `At most ${MAX_PHOTOS} photos fit.` : problem),
     describeSaveFailure,
   );
@@ -82,8 +88,10 @@ export function useDraftPhotos(draftId, owner, onChange) {
     async onAdd(source) {
       setError(null);
       // The mark says whose photo it is, should the app be ended while the camera is open.
-      const saving = onChange({ awaits_photo: true });
-      setError(await expectPhotos(workspace, target, pickPhotos(source, { limit: roomIn(owner), saving })));
+      const openedAt = Date.now();
+      const saving = onChange({ picker_opened_at: openedAt });
+      const picking = pickPhotos(source, { limit: roomIn(owner), saving });
+      setError(await expectPhotos(workspace, { ...target, openedAt }, picking));
     },
 
     onRemove(id) {
@@ -93,19 +101,30 @@ export function useDraftPhotos(draftId, owner, onChange) {
   };
 }
 
+/** The owners that were left waiting for a photo, the latest first. */
+function listMarked({ drafts }) {
+  const targets = drafts.flatMap((draft) =>
+    [draft, ...(draft.reports ?? [])]
+      .filter((owner) => owner.picker_opened_at)
+      .map((owner) => ({ draftId: draft.id, ownerId: owner.id, openedAt: owner.picker_opened_at })),
+  );
+  return sortedBy(targets, (target) => -target.openedAt);
+}
+
 /** As the app starts, gives a marked draft the photo that was taken while the system had ended the app. */
 export function useInterruptedPhotos() {
   const workspace = useWorkspace();
   useEffect(() => {
-    const owners = workspace
-      .getState()
-      .drafts.filter(({ id }) => !isAwaitingPhoto(id))
-      .flatMap((draft) => [draft, ...(draft.reports ?? [])].map((owner) => ({ draft, owner })));
-    for (const { draft, owner } of owners.filter((entry) => entry.owner.awaits_photo)) {
-      const picking = takeInterruptedPictures().then((pictures) => storePictures(pictures, roomIn(owner)));
-      expectPhotos(workspace, { draftId: draft.id, ownerId: owner.id }, picking).then(
-        (problem) => problem && tell({ title: 'The photo was not added', message: problem }),
+    newestWorkspace = workspace;
+    arrivals.set([]);
+    // The system keeps only the last result. Earlier marks are just cleared.
+    listMarked(workspace.getState()).forEach(async (target, index) => {
+      const taking = index === 0 ? takeInterruptedPictures().catch(() => []) : Promise.resolve([]);
+      const picking = taking.then((pictures) =>
+        storePictures(pictures, roomIn(findOwner(workspace, target))),
       );
-    }
+      const problem = await expectPhotos(workspace, target, picking);
+      if (problem) tell({ title: 'The photo was not added', message: problem });
+    });
   }, [workspace]);
 }

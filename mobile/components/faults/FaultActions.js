@@ -6,19 +6,21 @@ import { Button } from '../ui/Button.js';
 import { ErrorNotice } from '../ui/Notice.js';
 import { Text } from '../ui/Text.js';
 
-/** What stands in for the actions while the server can't be told of this fault by this user. */
-function NotYetReported({ report }) {
+/** Stands in for the actions while the fault is in a draft, or in another user's queue. */
+function NotYetReported({ report, isOwn }) {
   const navigation = useNavigation();
-  const draft = useWorkspaceState(({ drafts }) => drafts.find(({ id }) => id === report.draft_id));
-  if (!draft) {
-    return (
+  return isOwn ? (
+    <>
       <Text variant="hint">
-        {`${report.reported_by_name} must sign in on this phone to send this report. Until then it can’t be corrected.`}
+        No other phone knows of this until you send it. Home lists your unfinished work.
       </Text>
-    );
-  }
-  const screen = draft.type === 'report' ? 'ReportFault' : 'Checklist';
-  return <Button label="Finish the report" onPress={() => navigation.push(screen, { draftId: draft.id })} />;
+      <Button label="Go to Home" onPress={() => navigation.popToTop()} />
+    </>
+  ) : (
+    <Text variant="hint">
+      {`${report.reported_by_name} must sign in on this phone to send this report. “Still faulty” sends one from you.`}
+    </Text>
+  );
 }
 
 /** Anyone may say that it is still faulty. A repairer corrects an open fault, and an approver closes a corrected one. */
@@ -37,7 +39,7 @@ export function FaultActions({ fault }) {
   );
   return (
     <>
-      {!isReported && <NotYetReported report={fault.reports[0]} />}
+      {!isReported && <NotYetReported report={fault.reports[0]} isOwn={isOwnDraft} />}
       {isReported && awaitsRepair && can(member, 'correct') && (
         <Button label="Report correction" icon="build" onPress={() => open('Correction')} />
       )}

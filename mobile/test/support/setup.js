@@ -4,6 +4,7 @@ import { configure } from '@testing-library/react-native';
 import { camera } from './camera.js';
 import { resetDevice } from './device.js';
 import { nfc } from './nfc.js';
+import { photos } from './photos.js';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -16,6 +17,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('@react-native-community/netinfo', () => require('./device.js').netInfoModule);
 jest.mock('expo-camera', () => require('./camera.js').cameraModule);
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-file-system', () => require('./photos.js').fileSystemModule);
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
   useFonts: () => [true, null],
@@ -28,6 +30,8 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(async () => {}),
   selectionAsync: jest.fn(async () => {}),
 }));
+jest.mock('expo-image-manipulator', () => require('./photos.js').manipulatorModule);
+jest.mock('expo-image-picker', () => require('./photos.js').pickerModule);
 jest.mock('expo-secure-store', () => require('./device.js').secureStoreModule);
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock(
@@ -54,6 +58,7 @@ beforeEach(async () => {
   jest.clearAllMocks();
   camera.reset();
   nfc.reset();
+  photos.reset();
   resetDevice();
   await AsyncStorage.clear();
 });
