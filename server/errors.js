@@ -1,7 +1,7 @@
 import { MAX_PHOTOS } from '@eqi/core/limits';
 
 /** Every error that the API gives: its stable code, its status, and words fit to show a worker. */
-export const ERRORS = {
+const ERRORS = {
   invalid: [400, 'The request is not valid.'],
   too_many_photos: [400, `At most ${MAX_PHOTOS} photos fit.`],
   not_signed_in: [401, 'Your sign-in has ended. Sign in again.'],
