@@ -15,7 +15,7 @@ Settings, from the environment. Give every command the same ones as the server:
   DATA_DIR      the folder for the SQLite database and the photos (./data)
   DATABASE_URL  postgres://… to use PostgreSQL in place of SQLite
   TRUST_PROXY   the addresses of your HTTPS proxies
-docs/server.md has the rest.`;
+docs/server.md has the rest, and docs/accounts.md those for mail and single sign-on.`;
 
 const { version, description } = JSON.parse(readFileSync(new URL('../package.json', import.meta.url)));
 const program = new Command('eqi').description(description).version(version).showHelpAfterError();
