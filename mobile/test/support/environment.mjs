@@ -6,6 +6,9 @@ export default class EnvironmentWithServer extends ReactNativeEnvironment {
     await super.setup();
     const { startStandIn } = await import('../../../server/test/support/standIn.js');
     const { createWorld } = await import('../../../server/test/support/world.js');
-    this.global.outsideSandbox = { startStandIn, createWorld };
+    // Loaded on demand, since few tests need it.
+    const startProvider = async () =>
+      (await import('../../../server/test/support/provider.js')).startProvider();
+    this.global.outsideSandbox = { startStandIn, createWorld, startProvider };
   }
 }
