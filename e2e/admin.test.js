@@ -109,7 +109,10 @@ test('an item is dragged by finger, and one with limits is added', async (t) => 
   await shown(page, `3. ${first}`).waitFor();
 
   await tap(page, 'Add item');
-  await field(page, 'What to check').fill('Air pressure');
+  await field(page, 'What to check').and(page.locator(':focus')).waitFor();
+  await page.keyboard.type('Air pressure');
+  const { y } = await field(page, 'What to check').boundingBox();
+  assert.ok(y > 0 && y < page.viewportSize().height, 'the new item is in view');
   await page.getByRole('radio', { name: 'A reading' }).click();
   await field(page, 'Unit').fill('MPa');
   await field(page, 'Lower limit').fill('0,5');

@@ -21,9 +21,14 @@ const TITLE = 'Checklist items';
 
 function ItemList({ machine, kind, items, onKindChange }) {
   const editor = useItemEditor({ machineId: machine.id, kind, items });
-  const { form, fields, openId, actions, isDirty } = editor;
+  const { form, fields, open, actions, isDirty } = editor;
   const scrollRef = useAnimatedRef();
   const changeKind = async (other) => (!isDirty || (await confirmDiscard())) && onKindChange(other);
+  // The grid lays a new row out at its top first, and focusing the row would scroll there.
+  const sortable = fields.filter(({ id }) => !open?.isNew || id !== open.id);
+  const cardFor = (id) => (
+    <ItemCard key={id} control={form.control} id={id} isOpen={id === open?.id} actions={actions} />
+  );
 
   return (
     <Screen title={TITLE} scrollRef={scrollRef} footer={<SaveBar editor={editor} />}>
@@ -35,19 +40,18 @@ function ItemList({ machine, kind, items, onKindChange }) {
         <Toggle label="Checklist" names={KIND_NAMES} value={kind} onChange={changeKind} />
       </Card>
       <Sortable.Grid
-        data={fields}
+        data={sortable}
         keyExtractor={(item) => item.id}
         rowGap={space.sm}
         customHandle
-        sortEnabled={openId === null}
+        sortEnabled={!open}
         overDrag="vertical"
         activeItemScale={1}
         scrollableRef={scrollRef}
         onDragEnd={({ fromIndex, toIndex }) => actions.move(fromIndex, toIndex)}
-        renderItem={({ item: { id } }) => (
-          <ItemCard control={form.control} id={id} isOpen={id === openId} actions={actions} />
-        )}
+        renderItem={({ item: { id } }) => cardFor(id)}
       />
+      {open?.isNew ? cardFor(open.id) : null}
       <Button label="Add item" icon="add" variant="outline" onPress={actions.add} />
     </Screen>
   );

@@ -30,12 +30,12 @@ const formSchema = z.looseObject({ items: z.array(z.any().transform(readLimits))
 
 /** One checklist of one machine. One item is open at a time, and it must be right before anything else is done. */
 export function useItemEditor({ machineId, kind, items }) {
-  const [openId, setOpenId] = useState(null);
+  const [open, setOpen] = useState(null);
   const editor = useEditor({
     schema: formSchema,
     defaultValues: { kind, items: items.map(asTyped) },
     send(api, values) {
-      setOpenId(null);
+      setOpen(null);
       return api.put(`/machines/${machineId}/items`, values);
     },
   });
@@ -48,10 +48,10 @@ export function useItemEditor({ machineId, kind, items }) {
     (action) =>
     (...args) => {
       const proceed = () => {
-        setOpenId(null);
+        setOpen(null);
         action(...args);
       };
-      return openId ? handleSubmit(proceed)() : proceed();
+      return open ? handleSubmit(proceed)() : proceed();
     };
 
   function keepsOneVisible(id) {
@@ -67,7 +67,7 @@ export function useItemEditor({ machineId, kind, items }) {
     }
     const id = newId();
     append(asTyped({ ...BLANK, id }), { shouldFocus: false });
-    setOpenId(id);
+    setOpen({ id, isNew: true });
   }
 
   function setHidden(id, hidden) {
@@ -78,15 +78,16 @@ export function useItemEditor({ machineId, kind, items }) {
   return {
     ...editor,
     fields,
-    openId,
+    open,
     actions: {
-      open: afterClosing(setOpenId),
+      edit: afterClosing((id) => setOpen({ id })),
+      close: handleSubmit(() => setOpen(null)),
       add: afterClosing(add),
       move: afterClosing(move),
       setHidden: afterClosing(setHidden),
       remove(id) {
         if (!keepsOneVisible(id)) return;
-        setOpenId(null);
+        setOpen(null);
         remove(indexOf(id));
       },
     },

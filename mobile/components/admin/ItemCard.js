@@ -18,7 +18,7 @@ function OpenItem({ control, item, index, actions }) {
   return (
     <Card style={styles.open}>
       <ItemFields control={control} index={index} />
-      <Button label="Done" variant="outline" onPress={() => actions.open(null)} />
+      <Button label="Done" variant="outline" onPress={() => actions.close()} />
       {!item.built_in && <Button label="Remove item" variant="quiet" icon="trash-outline" onPress={remove} />}
     </Card>
   );
@@ -28,17 +28,29 @@ function MoveButton({ canMove, ...props }) {
   return <IconButton disabled={!canMove} color={canMove ? undefined : colors.line} {...props} />;
 }
 
+function locate(items, id) {
+  const index = items.findIndex((item) => item.id === id);
+  return {
+    item: { ...items[index] },
+    index,
+    number: items.slice(0, index + 1).filter((item) => !item.hidden).length,
+    isLast: index === items.length - 1,
+  };
+}
+
 /** One item in the Item Editor: its summary and buttons, or its fields while it is open. */
 export function ItemCard({ control, id, isOpen, actions }) {
-  const items = useWatch({ control, name: 'items' });
-  const index = items.findIndex((item) => item.id === id);
+  // Through `compute`, so that typing in one item draws no other again.
+  const { item, index, number, isLast } = useWatch({
+    control,
+    name: 'items',
+    compute: (items) => locate(items, id),
+  });
   // The list lets go of a removed item a moment after the form does.
   if (index === -1) return null;
-  const item = items[index];
   if (isOpen) return <OpenItem control={control} item={item} index={index} actions={actions} />;
 
   const { text, hidden } = item;
-  const number = items.slice(0, index + 1).filter((other) => !other.hidden).length;
   const limits = {
     min: parseReading(item.min).value,
     max: parseReading(item.max).value,
@@ -48,7 +60,7 @@ export function ItemCard({ control, id, isOpen, actions }) {
     <Card style={styles.closed}>
       <ItemSummary number={number} item={{ ...item, ...limits }} />
       <View style={styles.buttons}>
-        <IconButton icon="create-outline" label={`Edit ${text}`} onPress={() => actions.open(id)} />
+        <IconButton icon="create-outline" label={`Edit ${text}`} onPress={() => actions.edit(id)} />
         <IconButton
           icon={hidden ? 'eye-outline' : 'eye-off-outline'}
           label={`${hidden ? 'Show' : 'Hide'} ${text}`}
@@ -63,7 +75,7 @@ export function ItemCard({ control, id, isOpen, actions }) {
         <MoveButton
           icon="arrow-down"
           label={`Move ${text} down`}
-          canMove={index < items.length - 1}
+          canMove={!isLast}
           onPress={() => actions.move(index, index + 1)}
         />
         <Sortable.Handle>

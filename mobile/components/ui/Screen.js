@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
-  title: { flex: 1, paddingHorizontal: space.md, paddingVertical: 10 },
+  title: { flex: 1, paddingHorizontal: space.md, marginVertical: 10 },
   content: { flexGrow: 1, padding: space.md, gap: space.md },
   footer: {
     padding: space.md,
