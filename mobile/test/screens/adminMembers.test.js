@@ -97,12 +97,18 @@ test('a site is added with a time zone found by search, renamed and deactivated'
 });
 
 test('an admin who deactivates the site in use goes on at the other', async () => {
-  await openAsAdmin('Sites', { prepare: async ({ addSite }) => void (await addSite({ name: 'Quarry' })) });
+  await openAsAdmin('Sites', {
+    async prepare({ addSite, addMachine }) {
+      await addMachine({ site_id: (await addSite({ name: 'Quarry' })).id });
+    },
+  });
   await press(/^Demo Site,/);
   await choose('Active');
   await press('Save');
+  // Home's count, underneath, shows once the other site has been downloaded.
+  await screen.findByText('0 of 1', { includeHiddenElements: true });
   await screen.findByRole('button', { name: /^Demo Site,.*Deactivated/ });
   await press('Back');
-  expect(await screen.findByText('Quarry')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Add machine' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Scan QR' })).toBeOnTheScreen();
+  expect(screen.getByText('Quarry')).toBeOnTheScreen();
 });
