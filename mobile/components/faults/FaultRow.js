@@ -1,9 +1,9 @@
-import { leadingReport } from '@eqi/core/faults';
 import { formatWhen } from '@eqi/core/periods';
 import { counted } from '@eqi/core/words';
 import { useSiteView } from '../../context/WorkspaceContext.js';
 import { Badge } from '../ui/Badge.js';
 import { ListRow } from '../ui/List.js';
+import { excerptOf } from './excerpt.js';
 import { faultBadges } from './faultBadges.js';
 
 export function FaultRow({ fault, onPress }) {
@@ -16,7 +16,7 @@ export function FaultRow({ fault, onPress }) {
   return (
     <ListRow
       title={`${fault.machine.mgmt_no} · ${fault.item_text}`}
-      subtitle={[leadingReport(fault).comment, `Reported ${when}`].filter(Boolean).join('\n')}
+      subtitle={[excerptOf(fault), `Reported ${when}`].filter(Boolean).join('\n')}
       description={badges.map((badge) => badge.label).join(', ')}
       onPress={onPress}
     >

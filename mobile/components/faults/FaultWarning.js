@@ -3,6 +3,7 @@ import { formatWhen } from '@eqi/core/periods';
 import { SEVERITY_NAMES } from '@eqi/core/words';
 import { useSiteView } from '../../context/WorkspaceContext.js';
 import { Notice } from '../ui/Notice.js';
+import { excerptOf } from './excerpt.js';
 
 /** What a machine's open faults mean for whoever would start it, with the worst of them, or null. */
 export function warningFor(faults) {
@@ -21,7 +22,8 @@ export function FaultWarning({ machineId, exceptDraftId, bar, onOpen }) {
   if (!warning) return null;
 
   const { fault, tone, title } = warning;
-  const { comment, reported_at } = leadingReport(fault);
+  const { reported_at } = leadingReport(fault);
+  const comment = excerptOf(fault);
   const reason = [
     comment ? `${fault.item_text}: ${comment}` : fault.item_text,
     `reported ${formatWhen(reported_at, view.site.time_zone, Date.now())}`,

@@ -1,5 +1,5 @@
-import { leadingReport } from '@eqi/core/faults';
 import { Badge } from '../ui/Badge.js';
+import { excerptOf } from './excerpt.js';
 import { severityBadge } from './faultBadges.js';
 
 export function OpenFaultBadges({ faults }) {
@@ -7,7 +7,7 @@ export function OpenFaultBadges({ faults }) {
     <Badge
       key={fault.id}
       {...severityBadge(fault)}
-      label={`Open fault: ${leadingReport(fault).comment || 'see its photos'}`}
+      label={`Open fault: ${excerptOf(fault) || 'see its photos'}`}
     />
   ));
 }

@@ -1,4 +1,4 @@
-import { isStopUse, leadingReport } from '@eqi/core/faults';
+import { isStopUse } from '@eqi/core/faults';
 import { hasDetails, relateReport } from '@eqi/core/sheet';
 import { View } from 'react-native';
 import { layout } from '../../styles/theme.js';
@@ -6,6 +6,7 @@ import { FieldError } from '../Form/TextField.js';
 import { ask } from '../Modal/questions.js';
 import { Button } from '../ui/Button.js';
 import { Text } from '../ui/Text.js';
+import { excerptOf } from './excerpt.js';
 
 const QUESTION = 'Is it the fault that is already open?';
 
@@ -18,7 +19,7 @@ const listChoices = (openFaults) => [
     label:
       openFaults.length === 1
         ? 'Same fault'
-        : `Same fault ${index + 1}: ${leadingReport(fault).comment || fault.item_text}`,
+        : `Same fault ${index + 1}: ${excerptOf(fault) || fault.item_text}`,
     variant: 'outline',
     value: { fault },
   })),

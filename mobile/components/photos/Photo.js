@@ -34,7 +34,9 @@ export function PhotoTile({ photo, label, onOpen }) {
     </Tile>
   ) : (
     <Tile label={label} onPress={onOpen}>
-      {source ? <Image source={source} alt="" onError={onError} style={StyleSheet.absoluteFill} /> : null}
+      {source ? (
+        <Image source={source} accessibilityLabel="" onError={onError} style={StyleSheet.absoluteFill} />
+      ) : null}
     </Tile>
   );
 }
@@ -47,7 +49,7 @@ export function WholePhoto({ photo, label, frame }) {
       {source ? (
         <Image
           source={source}
-          alt={label}
+          accessibilityLabel={label}
           contentFit="contain"
           allowDownscaling={false}
           onError={onError}

@@ -38,6 +38,7 @@ export function PhotoViewer({ photos, first, onClose }) {
             ref={gallery}
             data={photos}
             initialIndex={first}
+            maxScale={4}
             keyExtractor={(photo) => photo.id}
             onIndexChange={setIndex}
             renderItem={(photo, at) => <WholePhoto photo={photo} label={`Photo ${at + 1}`} frame={frame} />}

@@ -32,6 +32,16 @@ test('the list puts stop use first, needs no signal for open faults, and says so
   await see('No closed faults');
 });
 
+test('a long comment is cut short in the list, and whole in Fault Detail', async () => {
+  const { world, report } = await startWithMachine();
+  const comment = '😀'.repeat(500);
+  await report('Horn', { comment });
+  await launchAs(world, world.inspector);
+  await press('Open faults: 1');
+  await press(/^M1 · Horn, (😀){80}…/u);
+  await see(comment);
+});
+
 test('an approver refuses one repair with Still faulty, and closes the next', async () => {
   const { world, report, correct, goOffline, goOnline, storedFaults, machineStatus } =
     await startWithMachine();
