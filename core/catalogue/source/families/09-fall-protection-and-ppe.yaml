@@ -35,7 +35,7 @@ types:
       - absorber!: Energy absorber pack | Cover closed, with no webbing pulled out | 1926.502(d)(21)
       - legs!: Lanyard legs | No cuts, knots, burns or fraying; end stitching whole | 1926.502(d)(21); OSH 521
       - connectors, anchor
-      - clearance!: Clear drop below | More than the distance on the label, from this anchor
+      - clearance!: Clear drop below | More than the distance on the label, from this anchor, with nothing to swing into
     monthly:
       - fibres
       - length!: Overall length | As on the label, with no stretch
@@ -50,7 +50,8 @@ types:
       - line!: Rope or strap | No cuts, glazing or soft spots; the end stop is in place | 1926.502(e)(9)
       - adjuster!: Length adjuster | Slides when released and grips when loaded | 1926.502(e)(9)
       - connectors | 1926.502(e)(9)
-      - reach!: Set length | Too short to reach the edge, or backed up by fall arrest
+      - reach!: Set length | Too short to reach the edge; for work positioning, a fall is held within 2 ft, the US limit | 1926.502(e)(1)
+      - anchor!: Restraint or positioning anchor | Approved for this use and firmly fixed; never a guardrail
     monthly:
       - fibres
       - cam!: Adjuster cam | Clean, with no groove or side play
@@ -67,7 +68,7 @@ types:
       - connectors, anchor
       - retraction!: Retraction | Draws the whole line back in with no slack
       - lock!: Lock-up | A sharp tug locks it at once
-      - edge!: Position | Overhead, or rated for the edge that it would run over | 1926.502(d)(11)
+      - edge!: Position | Overhead or rated for the edge it would cross, with the labelled clear drop below | 1926.502(d)(11)
     monthly:
       - termination!: Line end under the buffer | Ferrule or stitching sound; the swivel turns
       - lock-range!: Lock-up along the line | Locks at short, middle and full length
@@ -139,7 +140,7 @@ types:
     category: material
     aliases: edge protection, perimeter protection, handrail, roof rail, tesuri, stanchion
     pre_use:
-      - posts!: Posts and their fixings | Clamps, sockets or weights are tight; posts stand a firm push | WAHR 13
+      - posts!: Posts and their fixings | Clamps, sockets or weights are all in place and tight. Never lean on a rail to test it | WAHR 13
       - top-rail!: Top rail | Unbroken along the whole edge, with nothing to snag or cut | 1926.502(b); WAHR 13
       - mid-rail!: Middle rail or mesh | In every bay, with no gap that a person could pass through | 1926.502(b)
       - toeboard: Toeboard | Tight to the floor wherever people pass below
@@ -218,7 +219,7 @@ types:
       - filters!: Filters | The right type for the hazard, in date and firmly fitted
       - straps!: Head straps | Still elastic, and hold their setting
       - airflow!: Airflow, if powered | Battery charged; passes the flow indicator test
-      - seal!: Seal check | No leak on a clean-shaven face when the filters are covered
+      - seal!: Seal check | A tight-fitting mask passes the maker's seal check on a clean-shaven face
     monthly:
       - fit-test!: Wearer's fit test | In date for this make and size, if tight-fitting
       - filter-log: Filter changes | Recorded, and made on schedule
@@ -232,7 +233,7 @@ types:
       - supply!: Air supply | The cylinder reads full, or the air line draws clean air at the right pressure
       - mask!: Mask or hood | Visor clear; seal and straps undamaged; an escape set's seal is unbroken | 1926.95(a)
       - hoses!: Breathing hoses | No cracks or kinks; couplings locked
-      - leak!: Leak test | The gauge holds steady with the valve shut again
+      - leak!: Leak test | The gauge holds steady with the valve shut. Open it fully again before use
       - whistle!: Low-pressure warning | Sounds as the air is bled down
       - demand!: Demand valve | Gives air freely and keeps pressure in the mask
     monthly:
@@ -252,7 +253,7 @@ types:
       - firing!: Firing head, if inflatable | Indicators show green; the toggle hangs free
       - whistle: Whistle, light and reflective tape | Present and working
     monthly:
-      - bladder!: Bladder, if inflatable | Blown up by mouth, it stays firm for the maker's time
+      - bladder!: Bladder, if inflatable | Inflated through the oral tube, it stays firm for the maker's time; repacked afterwards
       - capsule!: Automatic capsule date | Not expired
       - buoyancy!: Buoyancy rating | Enough for the wearer with work clothes and tools
       - records
@@ -297,7 +298,7 @@ types:
       - harness!: Sit harness and seat | Webbing, stitching and buckles undamaged | OSH 539-9
       - connectors | OSH 539-9
       - helmet!: Climbing helmet | Uncracked, with its chin strap fastened | OSH 539-9
-      - descender!: Descender and ascenders | Threaded correctly, and hold body weight when tried in safety | OSH 539-9
+      - descender!: Descender and ascenders | Threaded correctly, and hold body weight when tried at floor level, away from the edge | OSH 539-9
       - backup!: Back-up device | Locks on a sharp pull
       - rescue!: Rescue kit | Rigged or at hand, with a second trained person
     monthly:

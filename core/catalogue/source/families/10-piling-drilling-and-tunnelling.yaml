@@ -1,8 +1,8 @@
 family: Piling, drilling and tunnelling
 shared:
-  platform!: Working platform | Level, drained and signed off for this rig, with no soft spots or open bores | 1926.603(a)(12)
+  platform!: Working platform | Level, drained and signed off for this rig, with no soft spots or open bores
   services!: Buried and overhead services | Located, marked and at the planned distance from the work
-  rig-ropes!: Winch ropes and sheaves | No splices, kinks, heavy rust or broken strands; seated, with sheave guards on | OSH 174; OSH 192; 1926.603(a)(6)
+  rig-ropes!: Winch ropes and sheaves | No splices, kinks, heavy rust or broken strands; seated, with sheave guards on | OSH 174; OSH 192
   mast!: Mast or leader and its stays | Straight and uncracked; every joint bolt and stay pin is locked | OSH 192
   winches!: Winch brakes, clutches and pawls | Each holds its load; the over-hoist switch stops the winch | OSH 170; OSH 192
   whip-checks!: Pressure hoses and whip checks | No bulges or worn covers; every joint is locked and restrained
@@ -19,8 +19,10 @@ types:
     category: machine
     aliases: piling rig, driven piling rig, piling hammer, impact hammer, diesel hammer, drop hammer, kuiuchi-ki, three-point pile driver
     pre_use:
-      - platform, services, tracks, power-unit, hydraulics, mast, rig-ropes
-      - hammer!: Hammer and its guides | Bolts tight; guides hold the leader; no cracks | 1926.603(a)(4)
+      - platform | 1926.603(a)(12)
+      - services, tracks, power-unit, hydraulics, mast
+      - rig-ropes | 1926.603(a)(6)
+      - hammer!: Hammer and its guides | With the hammer landed or blocked, bolts are tight, guides hold the leader and nothing is cracked
       - helmet!: Drive cap and cushion | Fits the pile; the cushion is not burnt or crushed
       - blocking!: Hammer stop and blocking device | Top stop in place; the block holds the hammer while anyone is below | 1926.603(a)(4); 1926.603(a)(5)
       - whip-checks | 1926.603(a)(9); 1926.603(a)(10)
@@ -164,7 +166,7 @@ types:
       - hydraulics, guards, comms
       - head-lock!: Cutterhead lock-out | The head cannot turn with the access key removed
       - erector!: Segment erector and hoist | Grip or vacuum holds; the warning sounds; motion stops on release
-      - conveyor!: Conveyor warning and pull cords | The siren sounds before start; each cord stops the belt | 1926.800(r)(1)(i)
+      - conveyor!: Conveyor warning and pull cords | The siren sounds before start; each cord stops the belt | 1926.800(r)(1)(i); 1926.555(a)(1); OSH 151-82
       - emergency-stop
     monthly:
       - hours
@@ -195,6 +197,7 @@ types:
     aliases: jumbo, tunnel drill rig, face drill, rock bolter
     pre_use:
       - roof!: Roof and face | Scaled and supported, with no misfires
+      - air!: Air at the face | Ventilation is running, and gas readings are safe
       - wheels, power-unit, hydraulics
       - reel!: Trailing cable and reel | Uncut, hung clear of the roadway and reeling evenly
       - booms!: Booms, feeds and rock drills | Pins and bolts tight; feed ropes taut; steels straight | 1926.800(q)(1)
@@ -213,8 +216,9 @@ types:
     category: machine
     aliases: boom header, tunnel excavator, continuous miner
     pre_use:
-      - picks: Cutter picks | Seen while isolated, all present, retained and free to turn
-      - apron: Loading apron and chain conveyor | Clear, with the chain tensioned and no broken flights | 1926.800(r)(1)(i)
+      - roof!: Roof and face | Scaled and supported up to the machine
+      - picks: Cutter picks | Locked off and at rest, all present, retained and free to turn
+      - apron: Loading apron and chain conveyor | Locked off, it is clear, with the chain tensioned and no broken flights | 1926.800(r)(1)(i)
       - tracks, hydraulics, guards
       - cable!: Machine cable | Uncut, anchored and clear of the tracks
       - gas!: Gas monitor | Working, and reading safe at the face
@@ -233,7 +237,7 @@ types:
     pre_use:
       - grille!: Mixing tank grille | Fixed, or stops the paddles when lifted
       - whip-checks
-      - line-clear!: Grout line | Flushed through, with no set plugs
+      - line-clear!: Grout line | Flushed through, with no set plugs. Release the pressure before opening any joint
       - guards, small-engine, cord
       - eyewash: Eyewash | At hand and in date
       - gauge!: Grout pressure gauge | Reads zero at rest and moves with the pump

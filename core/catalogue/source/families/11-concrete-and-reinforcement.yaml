@@ -74,7 +74,7 @@ types:
       - truck-running
     monthly:
       - rollers!: Drum rollers and track | Greased and turning, with no flats or cracks
-      - build-up: Build-up and blades | Seen from outside, no heavy set concrete or loose blades
+      - build-up: Build-up and blades | Seen from outside with the drum locked off, no heavy set concrete or loose blades
       - pedestals!: Drum pedestals and gearbox | Bolts tight; no cracks; the drum lock works
       - truck-monthly
   portable-mixer:
@@ -98,15 +98,16 @@ types:
     aliases: batch plant, concrete plant, batcher plant
     pre_use:
       - skip!: Loading skip | Guardrails both sides; rope, locking pin and clearing device sound | 1926.702(b)
-      - guards
+      - guards | OSH 151-82
       - walkways: Stairs and platforms | Railed, and clear of spilt aggregate
       - air: Air system | Drained, at pressure and not leaking
       - hatches!: Mixer hatch interlocks | The mixer cannot run with any hatch open
       - siren!: Start siren | Sounds before the belts or mixer move | 1926.555(a)(1)
+      - belts!: Conveyor drives and anti-runback | Motors and pulleys run true; a stopped belt does not run back | OSH 151-82
       - emergency-stop | OSH 151-82
       - gates: Bin and discharge gates | Open and close fully, with no dust escaping
     monthly:
-      - liners: Mixer blades and liners | Bolted tight and within wear limits
+      - liners: Mixer blades and liners | With the mixer locked off, they are bolted tight and within wear limits
       - scales: Weigh scales | Zero when empty; calibration in date
       - washout: Washout pit | Fenced and not overflowing
       - isolator, frame, wiring
@@ -123,7 +124,7 @@ types:
       - level-alarm!: High-level and pressure alarms | Sound on test before a delivery
     monthly:
       - filter: Vent filter | Elements clean and whole; the cleaning pulse works
-      - valve-lift!: Relief valve, lifted by hand | Moves freely and reseats
+      - valve-lift!: Relief valve, lifted by hand | With no delivery under way and the silo vented, it moves freely and reseats
       - ladder!: Ladder and roof rails | Fixed and unrusted; entry hatches are locked
       - frame, isolator
   concrete-bucket:
@@ -167,7 +168,7 @@ types:
       - dead-man
     monthly:
       - spider: Spider and blade arms | Greased and straight; it runs without wobble
-      - clutch!: Centrifugal clutch | The blades stay still at idle
+      - clutch!: Centrifugal clutch | With the handle held firmly, the blades stay still at idle
       - lifting-eye!: Lifting bail | Tight and uncracked
       - small-engine-service
   power-screed:
@@ -209,7 +210,7 @@ types:
     category: machine
     aliases: bar cropper, rod buster, reo cutter, rebar shear, tekkin cutter
     pre_use:
-      - blades!: Cutter blocks | Unchipped, with their bolts tight
+      - blades!: Cutter blocks | With the power disconnected, they are unchipped and their bolts are tight
       - shield!: Fragment shield | In place over the cut | 1926.300(b)
       - bar-stop!: Bar support | Set for the bar size, so that the bar cannot kick
       - oil: Cutter oil | At level, with no leaks

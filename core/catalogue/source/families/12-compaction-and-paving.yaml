@@ -1,6 +1,6 @@
 family: Compaction and paving
 shared:
-  drum-mounts: Drum rubber mounts | No deep splits; bolts tight | OSH 168
+  drum-mounts: Drum rubber mounts | No deep splits; bolts tight
   exciter-oil: Exciter oil | At level and clean; bearings quiet
   seat-switch!: Seat switch and neutral start | Drive stops when the seat is left; it starts only in neutral
   handle-mounts: Handle and its rubber mounts | Tight and unsplit, so that vibration is damped
@@ -63,7 +63,7 @@ types:
       - tiller!: Tiller | Locked in its working position
       - guards, diesel, sprinklers
       - hold-to-run!: Hold-to-run lever | The roller stops as soon as it is released
-      - crush-stop!: Reversing crush stop | Pushing the pad at the handle's end stops reverse travel
+      - crush-stop!: Reversing crush stop | Pushed by hand from one side, in a clear area, the pad stops reverse travel
       - park!: Parking brake | Holds on a slope
     monthly:
       - small-engine-service, exciter-oil, handle-mounts
@@ -77,7 +77,7 @@ types:
       - drums: Padfoot drums and extensions | Bolts tight; scrapers clear
       - hoods: Hoods and signal eyes | Latched, with the receivers clean
       - hydraulics, diesel, remote
-      - near-stop!: Close-range stop | It halts when the operator comes near
+      - near-stop!: Close-range stop | With the roller standing still, drive is blocked while the remote is inside the maker's safety zone
       - signal-stop!: Out-of-range stop | It halts when the signal is blocked or lost
     monthly:
       - diesel-monthly, exciter-oil
@@ -119,6 +119,7 @@ types:
     category: machine
     aliases: paver, paving machine, tarmac paver, asphalt finisher
     pre_use:
+      - power-lines
       - running-gear
       - hopper: Hopper wings and push rollers | Clear of cold asphalt; wing locks work; rollers turn
       - augers!: Auger and conveyor guards | In place, with no tools left in the auger box
@@ -154,8 +155,8 @@ types:
     aliases: milling machine, cold planer, road planer, planer, profiler, road cutter
     pre_use:
       - tracks
-      - picks: Milling picks | Seen while isolated, all present and free to turn
-      - drum-doors!: Side plates and scraper door | Close the drum in; opening the door stops it
+      - picks: Milling picks | Locked off and at rest, all present and free to turn
+      - drum-doors!: Side plates and scraper door | Close the drum in, and their switches are not bypassed. Never open them with the drum turning
       - conveyor!: Loading conveyor | Belt whole; safety ropes and folding locks secure
       - hydraulics, power-unit, steps, view, lights, horn
       - dust!: Drum sprays and dust extraction | Work whenever the drum turns | 1926.1153
@@ -172,13 +173,13 @@ types:
     aliases: stabiliser, reclaimer, road recycler, lime spreader, soil mixer
     pre_use:
       - wheels
-      - rotor: Rotor teeth | Seen while isolated, all present and tight
+      - rotor: Rotor teeth | Locked off and at rest, all present and tight
       - hood!: Mixing hood and flaps | Whole, and low enough to stop thrown stones
       - binder!: Binder hoses and hatches | Sealed, with no lime or cement escaping; eyewash on board
       - hydraulics, power-unit, rops, view, seat-belt, lights, horn, emergency-stop, steering, brakes
     monthly:
       - diesel-monthly, wheels-monthly
-      - cab-filter!: Cab air filter and seals | Keep binder dust out
+      - cab-filter: Cab air filter and seals | Keep binder dust out
       - spray-bar: Spray bar and metering | Nozzles clear; delivers the set rate
       - hydraulics-monthly, brakes-monthly
   bitumen-sprayer:
@@ -203,7 +204,7 @@ types:
     aliases: tar kettle, tar pot, tar boiler, roofing kettle, hot box, thermoplastic preheater
     pre_use:
       - siting!: Boiler position | Level, in a spill tray, and clear of anything that burns
-      - pot!: Pot | Dry inside and not overfilled, with no leaks
+      - pot!: Pot | No water inside, no leaks, and not overfilled
       - lid!: Lid | Closes fully, to smother a fire
       - tap!: Draw-off tap | Shuts tight and cannot be knocked open
       - lpg
@@ -224,7 +225,7 @@ types:
       - hopper!: Hopper door and prop | Door locks shut; the prop holds the raised body | 1926.601(b)(10)
       - hydraulics, sprinklers, truck-kit, truck-running
     monthly:
-      - fan!: Suction fan | Blades uncracked; runs without vibration
+      - fan!: Suction fan | Locked off and at rest, the blades are uncracked; with covers on, it runs without vibration
       - screens: Hopper screens and seals | Clear and whole
       - hydraulics-monthly, truck-monthly
   floor-saw:

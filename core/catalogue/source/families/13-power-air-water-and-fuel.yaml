@@ -77,7 +77,7 @@ types:
     aliases: air receiver, air tank, pancake compressor, workshop compressor, piston compressor, electric compressor, baby con
     pre_use:
       - tank!: Air tank | No dents, rust blisters or weld repairs
-      - drain: Tank drain | Opened until the water is out, then shut | 1926.306(b)(2)
+      - drain: Tank drain | With the pressure let down, opened until the water is out, then shut | 1926.306(b)(2)
       - guards, cord, small-engine, air-hose
       - ring!: Safety valve ring | Blows when pulled and reseats; no tap isolates it | 1926.306(b)(3)
       - cut-out!: Pressure switch and gauge | The pump stops below the tank's marked pressure | 1926.306(b)(3)
@@ -99,7 +99,7 @@ types:
       - rcds!: Each earth-leakage breaker (RCD or GFCI) | Trips at once on its test button, then resets | OSH 352; 1926.404(b)(1)(ii)
     monthly:
       - trip-time!: Slowest breaker trip time | Measured by an electrician; within the figure for that breaker | = ms
-      - heat!: Hot spots under load | No buzzing, smell or discoloured terminals
+      - heat!: Hot spots under load | With covers on, no buzzing, burning smell or scorch marks. Only an electrician opens it
       - schedule: Circuit labels | Match what is connected; the warning sign is readable
       - isolator, electrical-test
   site-transformer:
@@ -123,7 +123,7 @@ types:
     category: material
     aliases: extension lead, cable reel, cord reel, cord set, power cable, lead, denkō drum
     pre_use:
-      - sheath!: Sheath, end to end | No cuts, crushing, taped joints or inner wires showing | 1926.404(b)(1)(iii)(C); 1926.416(e); 1926.405(g)(2)(iii); OSH 352
+      - sheath!: Sheath, end to end | Unplugged, it shows no cuts, crushing, taped joints or inner wires | 1926.404(b)(1)(iii)(C); 1926.416(e); 1926.405(g)(2)(iii); OSH 352
       - plug!: Plug | Pins straight and all present, the earth too; no scorching | 1926.404(b)(1)(iii)(C)
       - socket!: Socket end | Uncracked, dry and gripping the plug firmly | 1926.404(b)(1)(iii)(C); OSH 352
       - grips!: Cord grips | Clamp the outer sheath at both ends | 1926.405(g)(2)(iv)
@@ -160,7 +160,7 @@ types:
       - cages!: Lamp guards and lenses | All in place, with no broken lamps or empty holders
       - hanging!: Stand or hangers | Stable; not hung by the cord unless made for it | 1926.405(a)(2)(ii)(F)
       - heat!: Heat clearance | Hot lamps are well away from sheeting and timber
-      - wet!: Wet or confined places | The lamp is extra-low voltage or on an earth-leakage breaker | 1926.405(a)(2)(ii)(G)
+      - wet!: Wet or confined places | The lamp is on an earth-leakage breaker, or runs at 12 V or less, the US limit | 1926.405(a)(2)(ii)(G)
     monthly:
       - seals: Lamp seals | No water or dust inside
       - coverage: Light on routes and stairs | No dark patches as the work has moved
@@ -178,7 +178,7 @@ types:
       - prime: Priming | Picks up promptly, with no rattle or leak at the seal
       - engine-stop
     monthly:
-      - impeller: Impeller and wear plate | Clear of debris and within the maker's gap
+      - impeller: Impeller and wear plate | With the engine locked off, it is clear of debris and within the maker's gap
       - flap: Non-return flap | Seals and holds the prime
       - drip-tray: Drip tray | Empty and unholed
       - small-engine-service
@@ -239,7 +239,7 @@ types:
       - fuel!: Fuel hose or tank | No leaks or gas smell; bottles stand upright, away from the heat
       - cord
       - flame!: Flame | Lights promptly and burns steadily, with no soot or smell
-      - flame-failure!: Flame-failure device | Shuts off the fuel when the flame goes out
+      - flame-failure!: Flame-failure device | With the supply valve shut until the flame dies, the safety valve closes. Never blow the flame out
     monthly:
       - co!: Carbon monoxide in the heated space | Measured while running; below the site's action level | = ppm
       - chamber!: Combustion chamber | No holes, cracks or heavy soot
@@ -274,7 +274,7 @@ types:
       - flow!: Airflow | Strong, and in the right direction at the duct's end
     monthly:
       - speed: Air speed at the duct's end | At or above the ventilation plan's figure | = m/s
-      - blades: Fan blades | Clean and uncracked; no vibration
+      - blades: Fan blades | Unplugged and at rest, they are clean, tight and uncracked
       - hangers!: Fan and duct hangers | Tight and unrusted
       - electrical-test
   dust-extractor:
@@ -299,7 +299,7 @@ types:
     aliases: fuel bowser, diesel bowser, diesel tank, bunded tank, fuel cube, fuel pod
     pre_use:
       - shell!: Tank and pipework | Of an approved kind, with no dents, drips or stains | 1926.152(a)(1)
-      - bund!: Bund | Empty of fuel and rainwater
+      - bund: Bund | Empty of fuel and rainwater
       - nozzle!: Hose and nozzle | Uncracked; the nozzle closes by itself and stows inside the bund | 1926.152(g)(4)
       - ignition!: Ignition sources | None nearby; no-smoking signs are up
       - extinguisher!: Extinguisher and spill kit | Both close by and complete | 1926.152(g)(11)
@@ -318,7 +318,7 @@ types:
       - body!: Can body | No bulges, splits, rust or wet seams
       - cap!: Cap and seal | Closes tight, with no smell
       - contents!: Contents label | Names the fuel that is inside
-      - place!: Where it stands | Upright on a drip tray, in shade, away from sparks and hot engines
+      - place: Where it stands | Upright on a drip tray, in shade, away from sparks and hot engines
     monthly:
       - arrester!: Spout and flame arrester | Spout unsplit; any gauze is whole
       - age: Age of a plastic can | Within the maker's life, and not chalky

@@ -11,7 +11,7 @@ shared:
   regulators!: Regulators and gauges | Right for the gas and undamaged; needles rest at zero; no oil or grease | 1926.350(h); 1926.350(i)
   gas-hoses!: Gas hoses | Easy to tell apart; no cracks or burns; ends crimped or clamped | 1926.350(f)(3); 1926.350(f)(1); OSH 262
   leak-test!: Leak test | Leak spray shows no bubbles at valves, couplings or the torch | 1926.350(g)(2); OSH 262
-  terminals!: Output terminals | Tight and covered, with no heat marks
+  terminals!: Output terminals | With the set isolated, they are tight and covered, with no heat marks
   vents: Cooling vents and fan | Clear of metal dust; the fan runs
   creep!: Regulator creep | Outlet pressure holds steady with the torch shut
   hose-flex!: Hoses, bent along their length | No cracks open up; no taped repairs or copper joiners
@@ -38,7 +38,7 @@ types:
       - fire-watch, upright
       - shield-gas!: Shielding gas line | No leaks; gas cannot collect in a pit or closed space
       - cord, earth
-      - torch!: Torch and its cable | Insulation whole; nozzle clear of spatter | 1926.351(b); OSH 352
+      - torch!: Torch and its cable | With the set off, insulation is whole and the nozzle is clear of spatter | 1926.351(b); OSH 352
       - return, screens, earth-leakage
       - trigger!: Torch trigger | Current, wire and gas stop on release
     monthly:
@@ -105,7 +105,7 @@ types:
       - return, screens, earth-leakage
       - trigger!: Trigger guard | Stops the torch firing by accident
     monthly:
-      - cap-switch!: Cap sensor | The set shows a fault with the cap loosened
+      - cap-switch!: Cap sensor | Cap loosened with the power off, the set then shows a fault. Switch off again to refit it
       - filter: Air filter bowl | Drained and clean
       - vents, electrical-test
   pipe-fusion-welder:
@@ -134,7 +134,7 @@ types:
       - upright
       - valve!: Valve outlet | Undamaged and free of oil, with no hiss or smell | 1926.350(i); OSH 263
       - cap!: Valve cap or guard | On whenever it is moved or stored | 1926.350(a)
-      - cool!: Cylinder temperature | Cool and shaded; Japan's limit is 40 °C | OSH 263
+      - cool!: Cylinder temperature | Cool and shaded; Japan's limit is 40 °C. If one is heating by itself, clear the area and raise the alarm | OSH 263
     monthly:
       - separation!: Stored oxygen and fuel gas | 20 ft apart or split by a 5 ft half-hour fire barrier, the US rule | 1926.350(a)(10)
       - empties: Empty cylinders | Marked, shut and kept apart from full ones | OSH 263

@@ -7,9 +7,9 @@ shared:
   wheel!: Abrasive wheel or disc | No cracks, chips or damp; in date; rung before mounting if vitrified | 1926.303(c)(7)
   wheel-speed!: Wheel speed mark | At or above the spindle speed on the machine | 1910.215(d)(1); OSH 119
   flanges!: Flanges and nut | Matched, flat and tight; the wheel fits the spindle without force | 1926.303(c)(8); 1910.215(c)(4); 1910.215(c)(9)
-  test-run!: Test run | Runs true, pointed away from people, for 1 minute, or 3 on a new wheel (Japan's rule) | OSH 118
+  test-run!: Test run | Guard on and everyone out of line, it runs true for 1 minute, or 3 on a new wheel (Japan's rule) | OSH 118
   dust!: Water feed or dust extraction | Connected and working when cutting stone, brick or concrete | 1926.1153
-  saw-blade!: Saw blade | Sharp and tight, turning the right way, with no cracks or lost teeth
+  saw-blade!: Saw blade | With the power disconnected, it is sharp and tight, facing the right way, with no cracks or lost teeth
   motor: Motor and bearings | No heavy sparking, burning smell or rumble
   tool-monthly: [motor, labels, electrical-test]
   spindle!: Spindle | Threads sound, with no play or wobble
@@ -33,7 +33,7 @@ types:
     monthly:
       - spindle
       - spindle-lock: Spindle lock | Holds for disc changes and springs out again
-      - restart!: Restart protection and brake, if fitted | It stays off when plugged in with the switch on; the disc stops promptly
+      - restart!: Restart protection and brake, if fitted | With the disc removed, it stays off when plugged in with the switch on; any brake stops it promptly
       - tool-monthly
   bench-grinder:
     name: Bench grinder
@@ -86,7 +86,7 @@ types:
     aliases: Skilsaw, rip saw, power saw, track saw, plunge saw, marunoko
     pre_use:
       - electric, saw-blade
-      - lower-guard!: Lower guard | Springs shut at once from any position; not wedged back | 1926.304(d)
+      - lower-guard!: Lower guard | With the power disconnected, it springs shut at once from any position; not wedged back | 1926.304(d)
       - shoe!: Base plate locks | Depth and bevel hold, with the blade just through the work
       - knife!: Riving knife, if fitted | Tight and in line with the blade
       - trigger
@@ -179,7 +179,7 @@ types:
     pre_use:
       - electric
       - blade: Straight blade | Unbent, sharp and right for the material
-      - clamp!: Blade clamp | Holds the blade against a firm pull
+      - clamp!: Blade clamp | With the power disconnected and gloves on, it holds the blade against a firm pull
       - shoe: Shoe | Locked and uncracked
       - boot!: Insulated front grip | Unsplit, with no metal showing
       - trigger
@@ -208,7 +208,7 @@ types:
     aliases: chain saw, pole saw, power pruner
     pre_use:
       - power-head
-      - chain!: Saw chain | Sharp and snug to the bar, with no cracked links
+      - chain!: Saw chain | With the saw off and gloves on, it is sharp and snug to the bar, with no cracked links
       - catcher!: Chain catcher and hand guards | Present and unbroken
       - clothing!: Chainsaw clothing | Leg protection, boots, gloves and visor are at hand and uncut
       - throttle
@@ -336,7 +336,7 @@ types:
       - tip!: Contact tip | With the tool disconnected, it slides freely and springs out | 1926.302(b)
       - magazine: Magazine | Latches, with the right nails for the tool
       - supply!: Air line, fuel cell or battery | Locked on and not leaking; air is within the tool's marked pressure | 1926.302(b)
-      - sequence!: Firing safety | Fires only with the tip pressed on scrap timber and the trigger pulled
+      - sequence!: Firing safety | Emptied of nails and aimed at scrap timber, it will not cycle on the trigger alone or the tip alone
     monthly:
       - driver: Driver blade and bumper | Unchipped; nails drive fully
       - mode!: Firing mode | Single-shot is set where the site requires it; no springs removed
@@ -347,10 +347,10 @@ types:
     category: machine
     aliases: cartridge tool, Hilti gun, Ramset, stud gun, shot fire gun, explosive power tool, byōuchi-jū
     pre_use:
-      - empty!: Chamber | Unloaded, with a clear barrel
+      - empty!: Chamber | Opened while pointing away from everyone, it is unloaded with a clear barrel. Never look down the muzzle
       - piston!: Piston and buffer | Straight, unchipped and uncrushed
       - shield!: Splinter guard | Fitted and undamaged
-      - safety!: Safety test, unloaded | It will not fire unless pressed hard and square on the surface | 1926.302(e)(2)
+      - safety!: Safety test, unloaded | It will not fire unless pressed hard and square on the surface. Never press it with a hand | 1926.302(e)(2)
       - loads!: Cartridges and pins | The maker's, at the right strength for the base material
       - behind!: Behind the work | Nobody is there, and the base cannot be shot through
     monthly:
@@ -393,7 +393,7 @@ types:
     aliases: router, wood planer, electric planer, trimmer, thicknesser
     pre_use:
       - electric
-      - cutter!: Cutter or knives | Sharp, uncracked and clamped tight; rated for the speed
+      - cutter!: Cutter or knives | With the power disconnected, they are sharp, uncracked and tight; rated for the speed
       - depth!: Depth lock and fence | Hold their settings
       - chip-guard!: Chip guard and parking foot | Those fitted are whole and spring into place | 1926.300(b)
       - outlet: Chip outlet | Clear, and connected to extraction
@@ -408,7 +408,7 @@ types:
     aliases: airless sprayer, airless, spray gun, spray pump
     pre_use:
       - area!: Spraying area | Ventilated, with no flames or sparks near solvent
-      - hose!: Airless hose | Rated for the pump, with no kinks, blisters or repairs
+      - hose!: Airless hose | With pressure released, no kinks, blisters or repairs; rated for the pump. Never feel for leaks by hand
       - tip-guard!: Tip guard and trigger lock | Guard fitted; the lock stops the trigger | 1926.302(b)
       - bonding!: Static earthing | Pump and metal pails are earthed
       - cord, small-engine

@@ -1,13 +1,13 @@
 family: Temporary works and stored materials
 shared:
   drawings!: Design drawings | On site, and the work matches them | 1926.703(a)(2); 1926.703(b)(1)
-  pour-watch!: Movement during and after a pour | No settlement, bulging or loosening; someone is named to watch | 1926.703(b)(3); OSH 244
+  pour-watch!: Movement during and after a pour | Seen from outside the fall zone, no settlement, bulging or loosening; someone is named to watch | 1926.703(b)(3); OSH 244
   sills!: Sills and base plates | Sound, and bearing fully on a base that cannot sink or slide | 1926.703(b)(5); 1926.703(b)(6); OSH 242; OSH 244
   ground!: Ground around the dig | No cracks, slumping or bulging, above all after rain or frost | 1926.651(k)(1); CDM 22(4)
   spoil!: Spoil and plant | Kept back from the edge; at least 2 ft in the US | 1926.651(j)(2)
   water!: Water in the dig | None building up; no soil washing in | 1926.651(k)(1); 1926.651(h)
   way-out!: Way out | A tied ladder or ramp is close by; within 25 ft in a US trench | 1926.651(c)(2)
-  air!: Air, where it could be bad | Tested safe for oxygen and gas before anyone enters | 1926.651(k)(1); Anoxia 3
+  air!: Air, where it could be bad | Tested from outside, and safe for oxygen and gas, before anyone enters | 1926.651(k)(1); Anoxia 3
   edge!: Edge barriers | Keep people and vehicles from falling in
   dig: [ground, spoil, edge, water, air, way-out]
   weekly!: Weekly inspection of supports | Made within 7 days, Japan's interval, and after any earthquake or heavy rain | OSH 373
@@ -111,7 +111,7 @@ types:
       - dig
       - panels!: Box panels | No holes, buckles or cracked welds | 1926.652(d)(1); CDM 22(4)
       - spreaders!: Spreaders and pins | Straight, with every pin and clip in; nothing hangs on them | 1926.652(e)(1)(i)
-      - seating!: Fit in the trench | Reaches above the soil, and is packed so that it cannot shift | 1926.652(g)(1)(ii)
+      - seating!: Fit in the trench | Reaches above the soil and is packed so that it cannot shift; the dig goes no deeper than designed | 1926.652(g)(1)(ii); 1926.652(g)(2)
       - ends!: Open ends | Closed off or battered back
     monthly:
       - weekly, dig-design
@@ -198,7 +198,7 @@ types:
       - top-frame!: Top frame and ties | Fixed to sound structure, and tied back at the maker's spacing
       - chains!: Section chains | Both hooked on at every section
       - hopper!: Loading opening | Guarded against falls, with a wheel stop for barrows
-      - blockage!: Inside the chute | Clear from top to bottom
+      - blockage!: Inside the chute | Clear from top to bottom. Never look up it from below or lean into it
       - discharge!: Discharge area | Fenced off, over a sheeted skip
     monthly:
       - wear: Section walls | No holes or splits, above all at bends
@@ -212,7 +212,7 @@ types:
     pre_use:
       - standing!: Skip position | On firm, level ground, clear of exits and away from buildings that could catch fire
       - level: Fill level | No higher than the sides
-      - waste!: Waste type | No gas bottles, batteries, liquids or hot ash
+      - waste: Waste type | No gas bottles, batteries, liquids or hot ash
       - door!: Drop door | Latched and pinned
       - cover: Net or lid | Holds light waste in
     monthly:
@@ -271,7 +271,7 @@ types:
     aliases: bricks, blocks, brick packs, CMU, pallets, cement bags, bagged cement, pavers, tiles
     pre_use:
       - lean!: Packs and stacks | Upright, and stepped back as they rise | 1926.250(a); 1926.250(b)
-      - bands!: Bands and wrapping | Intact; opened packs are taken down from the top
+      - bands: Bands and wrapping | Intact; opened packs are taken down from the top
       - pallets!: Pallets | No broken boards or crushed blocks
       - bags: Bags | Cross-keyed, dry and unsplit | 1926.250(b)
       - floor-load, aisles
@@ -285,7 +285,7 @@ types:
     category: material
     aliases: precast, precast panels, tilt-up panels, glass, glazing, cladding panels, stone slabs, A-frame rack
     pre_use:
-      - rack!: Panel rack | On firm, level ground, and loaded evenly on both sides | 1926.250(a)
+      - rack!: Panel rack | On firm, level ground, and loaded as its maker states | 1926.250(a)
       - restraint!: Panel restraint | Each is strapped, pinned or braced on its own
       - dunnage!: Dunnage in flat stacks | In line from top to bottom
       - cracks!: Panel damage | No cracks, above all near lifting points
@@ -319,7 +319,7 @@ types:
     pre_use:
       - containers!: Containers | Closed, labelled and not leaking; flammables are in approved ones | 1926.152(a)(1)
       - segregation!: Segregation | Products that react together are kept apart | 1926.250(b)
-      - sump!: Spill sump | Empty and unholed
+      - sump: Spill sump | Empty and unholed
       - vents!: Ventilation | Vents clear, with no build-up of fumes
       - ignition!: Fire precautions | No ignition source or rubbish nearby; an extinguisher is at hand
       - door: Store door | Closes and locks; hazard signs are readable
@@ -334,7 +334,7 @@ types:
     aliases: shipping container, conex, tool store, site box, job box, racking, shelving
     pre_use:
       - level!: Container supports | All corners bear on firm, level ground
-      - doors!: Doors or lid | Open without force and can be held against wind or falling
+      - doors: Doors or lid | Open without force and can be held against wind or falling
       - shelves!: Racks | Fixed upright and within their rating, with heavy items low | 1926.250(a)
       - contents!: Fuel and gas | None inside unless the store is made for it | 1926.250(b)
       - aisles

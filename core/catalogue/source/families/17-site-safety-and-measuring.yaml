@@ -21,7 +21,7 @@ types:
       - charge!: Charge, by gauge or weight | In the green, or at the weight on the label; seal unbroken | 1910.157(e)(2); 1910.157(c)(4)
       - body!: Body, base and handle | No dents, rust, leaks or bent lever; nozzle clear | 1910.157(e)(2)
       - frost: Frost protection | A water or foam type is kept from freezing | 1926.150(c)(1)(v)
-      - distance: Walk to an extinguisher | Within 100 ft of any work, and 50 ft of flammable liquids, the US limits | 1926.150(c)(1)(i); 1926.150(c)(1)(vi)
+      - distance: Walk to an extinguisher | Within 100 ft of any work, and 50 ft of more than 5 gal of flammable liquid, the US limits | 1926.150(c)(1)(i); 1926.150(c)(1)(vi)
       - service: Service label | Maintained within a year, the US interval; the pressure test is in date | 1910.157(e)(3); 1910.157(f)(2); CDM 32(3)
   fire-alarm:
     name: Site fire alarm
@@ -36,7 +36,7 @@ types:
     monthly:
       - sounding!: Sounding test | One call point sets off every sounder
       - audibility!: Audibility | Heard in each work area over the noise
-      - coverage!: Coverage | Extended to every new floor and area
+      - coverage: Coverage | Extended to every new floor and area
       - log: Test log | Up to date
   first-aid-kit:
     name: First aid kit
@@ -45,7 +45,7 @@ types:
     pre_use:
       - in-place
       - box: First aid box | Weatherproof, clean and closing properly | 1926.50(d)(2)
-      - contents!: Kit contents | Match the list, with used items replaced | 1926.50(d)(2)
+      - contents: Kit contents | Match the list, with used items replaced | 1926.50(d)(2)
       - wrappers: Sterile wrappers | Each is sealed and dry | 1926.50(d)(2)
       - contacts: First aider and emergency numbers | Posted, and right for today's shift
     monthly:
@@ -90,7 +90,7 @@ types:
     pre_use:
       - in-place
       - absorbents: Pads, socks and granules | Dry, unused and as listed
-      - kind!: Absorbent type | Suits the oil or chemical kept here
+      - kind: Absorbent type | Suits the oil or chemical kept here
       - gloves: Gloves and goggles | In the kit and unused
       - bags: Waste bags and ties | In the kit
     monthly:
@@ -110,7 +110,7 @@ types:
       - grab-line: Grab line and reflective tape | Fixed all round
     monthly:
       - length!: Line length | US minimum is 90 ft | = ft 90.. | 1926.106(c)
-      - spacing!: Distance to the next buoy | US limit is 200 ft; N/A if one covers the site | = ft 0..200 | 1926.106(c)
+      - spacing: Distance to the next buoy | US limit is 200 ft; N/A if one covers the site | = ft 0..200 | 1926.106(c)
       - rot!: Line strength | Not faded, brittle or chafed
       - light: Buoy light, if fitted | Works
   work-boat:
@@ -142,9 +142,10 @@ types:
       - zero!: Fresh-air reading | In clean air, oxygen reads normal and other gases read zero
       - bump!: Bump test | Test gas sets off the sound, light and vibration for every sensor
       - pump!: Sample pump, if fitted | Alarms when the tube is blocked
-      - oxygen!: Oxygen in the space, before entry | US range for confined spaces is 19.5 to 23.5 %; N/A if no entry is planned | = % 19.5..23.5 | Anoxia 3; 1926.1202
-      - flammable!: Flammable gas in the space | US limit for confined spaces is 10 % of the lower explosive limit | = % LEL 0..10 | 1926.1202
+      - oxygen!: Oxygen in the space, before entry | Sample from outside. US range for confined spaces is 19.5 to 23.5 %; N/A if no entry is planned | = % 19.5..23.5 | Anoxia 3; 1926.1202
+      - flammable!: Flammable gas in the space | Sampled from outside. US limit for confined spaces is 10 % of the lower explosive limit | = % LEL 0..10 | 1926.1202
       - sulphide!: Hydrogen sulphide in the space | Japan's limit is 10 ppm; N/A where it cannot occur | = ppm 0..10 | Anoxia 3; Anoxia 5
+      - monoxide!: Carbon monoxide in the space | Sampled from outside; below the site's entry limit, with no alarm
     monthly:
       - set-points!: Alarm set points | Match the site's entry procedure
       - sensor-life!: Sensor life | Every sensor is within its life
@@ -206,7 +207,7 @@ types:
       - faces!: Sign faces | Clean, upright and not hidden by plant or branches
       - sandbags: Sign ballast | Sandbags are on every frame
       - taper!: Cone taper | Complete and evenly spaced
-      - footway!: Pedestrian route | Signed, continuous and free of trips
+      - footway: Pedestrian route | Signed, continuous and free of trips
     monthly:
       - night!: Night visibility | Signs and sleeves shine in headlights
       - frames: Sign frames | Unbent, with every clip
@@ -307,8 +308,8 @@ types:
       - steps!: Cabin steps and handrails | Firm, lit and not slippery
       - exits!: Exits | Clear, and open from inside without a key
       - heaters!: Heaters and cookers | Uncovered, with no gas smell
-      - sockets!: Sockets and chargers | Not overloaded or scorched
-      - fire-point!: Cabin extinguisher | In place and charged
+      - sockets: Sockets and chargers | Not overloaded or scorched
+      - fire-point: Cabin extinguisher | In place and charged
       - welfare: Drinking water and washing | Running, with clean surfaces and emptied bins
     monthly:
       - supports!: Jack legs and tie-downs | Level and tight; stacked units are locked together
