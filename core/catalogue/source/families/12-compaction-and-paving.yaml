@@ -46,6 +46,7 @@ types:
     pre_use:
       - tyres!: Roller tyres | All at the same pressure, with no cuts or stuck asphalt; nuts tight
       - mats: Tyre mats and heat skirts | In place and bearing evenly
+      - release-agent: Tyre release spray | Reaches every tyre, with an approved agent and never diesel
       - hydraulics, diesel, steps
       - rops
       - plant-cab, plant-signals, sprinklers, plant-on-wheels
@@ -222,6 +223,7 @@ types:
     pre_use:
       - truck-cold
       - brushes: Brushes and suction nozzle | Free of wire and banding; they lift and stay up for travel
+      - suction-hose: Suction trunk and wander hose | Unsplit, clear and clamped for travel
       - hopper!: Hopper door and prop | Door locks shut; the prop holds the raised body | 1926.601(b)(10)
       - hydraulics, sprinklers, truck-kit, truck-running
     monthly:

@@ -355,7 +355,7 @@ types:
       - behind!: Behind the work | Nobody is there, and the base cannot be shot through
     monthly:
       - carbon: Carbon | Stripped and cleaned at the maker's count
-      - count!: Cartridge store | Locked and dry; the count matches; misfires are kept apart
+      - count: Cartridge store | Locked and dry; the count matches; misfires are kept apart
       - operators: Operator training | Current for everyone who draws the tool
       - labels
   floor-grinder:
@@ -381,7 +381,7 @@ types:
       - electric
       - abrasive: Belt or sheet | Untorn and firmly fixed; a belt tracks centrally
       - pad!: Backing pad or drum | Uncracked and tight
-      - bag!: Dust bag or hose | Fitted, and emptied so that dust cannot catch fire
+      - bag: Dust bag or hose | Fitted, and emptied so that dust cannot catch fire
       - switch!: Sander switch | Turns off at a touch, and any lock-on releases
     monthly:
       - rollers: Rollers or pad brake | Run smoothly and slow promptly

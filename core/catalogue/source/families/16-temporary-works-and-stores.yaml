@@ -264,7 +264,7 @@ types:
       - height!: Timber stack height | At most 16 ft where it is handled by hand, or 20 ft by machine, the US limits | 1926.250(b)(8)(iv)
       - bearers
       - damp: Covers and airing | Dry, with no mould or rot
-      - fire!: Fire separation | Away from hot work, fuel and buildings
+      - fire: Fire separation | Away from hot work, fuel and buildings
   stacked-masonry:
     name: Stacked brick and bagged goods
     category: material
@@ -308,7 +308,7 @@ types:
       - power-lines
       - dust: Dust | Damped, sealed or sheeted
     monthly:
-      - height!: Heap height | Within the site's plan and the loader's reach | = m
+      - height: Heap height | Within the site's plan and the loader's reach | = m
       - run-off: Silt fence and drains | Intact, and not full
       - bays!: Bay walls | Not leaning or pushed out
       - signs: Material signs | Keep clean and contaminated soil apart
