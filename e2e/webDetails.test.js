@@ -49,7 +49,7 @@ test('a return needs a reason, which is lost neither by leaving nor by a failed 
     .waitForEvent('dialog')
     .then((dialog) => dialog.dismiss().then(() => dialog.message()));
   await link(page, 'Machines').click();
-  assert.equal(await questioned, 'Leave without saving what you typed?');
+  assert.equal(await questioned, 'Go on without saving what you typed?');
   standIn.switches.offline = true;
   await button(page, 'Return to inspector').click();
   await page.locator('form').getByText('Connect to continue').waitFor();

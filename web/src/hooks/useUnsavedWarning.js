@@ -7,7 +7,7 @@ const hasUnsavedText = () => document.querySelector('form[data-unsaved="true"]')
 const warnBeforeUnload = (event) => hasUnsavedText() && event.preventDefault();
 
 export const mayDiscardText = () =>
-  !hasUnsavedText() || window.confirm('Leave without saving what you typed?');
+  !hasUnsavedText() || window.confirm('Go on without saving what you typed?');
 
 /** Asks before leaving a page on which a `Form` with `warnUnsaved` has been typed in. */
 export function useUnsavedWarning() {

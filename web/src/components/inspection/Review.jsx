@@ -3,7 +3,7 @@ import { guidanceSchema, returnSchema } from '@eqi/core/schemas/inspections';
 import { useState } from 'react';
 import { useReview } from '../../hooks/useInspections.js';
 import { useSite } from '../../hooks/useSite.js';
-import { useUnsavedWarning } from '../../hooks/useUnsavedWarning.js';
+import { mayDiscardText, useUnsavedWarning } from '../../hooks/useUnsavedWarning.js';
 import { ActionButton } from '../ActionButton.jsx';
 import { ErrorAlert } from '../ErrorAlert.jsx';
 import { Field } from '../Field.jsx';
@@ -29,7 +29,11 @@ function Decision({ inspection, approve, sendBack }) {
       </p>
       {isWaiting && (
         <div className="d-flex flex-wrap gap-2">
-          <ActionButton disabled={isOwn} busy={approve.isPending} onClick={() => approve.mutate()}>
+          <ActionButton
+            disabled={isOwn}
+            busy={approve.isPending}
+            onClick={() => (!isReturning || mayDiscardText()) && approve.mutate()}
+          >
             Approve
           </ActionButton>
           <ActionButton
