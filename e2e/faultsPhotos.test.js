@@ -8,6 +8,7 @@ import {
   drawnSize,
   openChecklist,
   photosOnPhone,
+  reloadOnceStored,
   smallPicture,
   startWithCrane,
   takePhoto,
@@ -94,7 +95,7 @@ test('P4: with no signal a photo outlives restarts, in the draft and in the queu
   await goOffline();
   await choosePhotos(page, 'Camera', [await smallPicture()]);
   await drawnSize(button(page, 'Photo 1'));
-  await page.reload();
+  await reloadOnceStored(page, '"photo_ids":["');
   await drawnSize(button(page, 'Photo 1'));
   await tap(page, 'Submit');
   await shown(page, /MC-003 saved/).waitFor();
