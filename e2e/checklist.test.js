@@ -55,8 +55,9 @@ test('check 4: Submit is blocked by an unanswered item, which is brought into vi
 
   await tap(page, 'Submit');
   await itemCard(page, 2).getByText('Answer this item to submit').waitFor();
+  // The scroll ends with the card 12 px under the 57 px header.
   await page.waitForFunction(
-    (card) => Math.abs(card.getBoundingClientRect().top - 70) < 10,
+    (card) => card.getBoundingClientRect().top === 69,
     await itemCard(page, 2).elementHandle(),
   );
   assert.notEqual(await fillOf(2), await fillOf(1));
