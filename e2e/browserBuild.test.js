@@ -50,7 +50,8 @@ test('a new release waits while the old one is open in another tab, and takes ov
   }
   await edit('index.html', '<body>', '<body data-release="new">');
   await edit('sw.js', 'url:"index.html",revision:"', '$&new');
-  const isWaiting = () => page.evaluate(async () => Boolean((await navigator.serviceWorker.ready).waiting));
+  const isWaiting = () =>
+    page.evaluate(async () => Boolean((await navigator.serviceWorker.getRegistration('/app/')).waiting));
 
   await page.reload();
   for (let tries = 0; tries < 300 && !(await isWaiting()); tries++) await sleep(100);
@@ -61,7 +62,9 @@ test('a new release waits while the old one is open in another tab, and takes ov
   assert.equal(await secondTab.locator('[data-release]').count(), 0);
 
   await secondTab.close();
-  await page.reload({ waitUntil: 'commit' });
+  await page.goto('/');
+  for (let tries = 0; tries < 300 && (await isWaiting()); tries++) await sleep(100);
+  await page.goto('/app/');
   await page.locator('[data-release=new]').getByLabel('Email', { exact: true }).waitFor();
 });
 

@@ -25,7 +25,6 @@ async function buildPhoneApp() {
     swDest: fromRoot('mobile/dist/sw.js'),
     navigateFallback: 'index.html',
     navigateFallbackAllowlist: [/^\/app([/?]|$)/],
-    importScripts: ['takeOver.js'],
     inlineWorkboxRuntime: true,
     clientsClaim: true,
     sourcemap: false,
