@@ -60,8 +60,8 @@ labels: Plates and warning labels | Rating plate, control markings and warnings 
 power-lines!: Overhead lines | None within reach, or confirmed dead, or kept at the planned distance by barriers
 
 # Electrical
-cord!: Power cord and plug, if fitted | No cuts, tape or scorching; pins straight; sheath gripped at both ends | 1926.404(b)(1)(iii)(C); 1926.416(e)
-cord-or-battery!: Cord or battery pack | Cord uncut with a sound plug, or pack uncracked, not swollen and latched in | 1926.404(b)(1)(iii)(C); 1926.416(e)
+cord!: Power cord and plug, if fitted | No cuts, tape or scorching; pins straight; sheath gripped at both ends | 1926.404(b)(1)(iii)(C); 1926.416(e); OSH 352
+cord-or-battery!: Cord or battery pack | Cord uncut with a sound plug, or pack uncracked, not swollen and latched in | 1926.404(b)(1)(iii)(C); 1926.416(e); OSH 352
 earth-leakage!: Earth-leakage breaker (RCD or GFCI) | If mains powered, the supply trips at once on the test button, then resets | OSH 352
 electrical-test: Electrical test tag, if mains powered | Earth and insulation tests are recorded and in date under the site's scheme
 wiring: Wiring and control box | Cables unchafed and glanded; box shut and dry; earth wire tight; no scorching

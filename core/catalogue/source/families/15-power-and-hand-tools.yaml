@@ -1,23 +1,26 @@
 family: Power and hand tools
 shared:
-  casing!: Tool casing | Uncracked and dry, with clear vents; earthed or marked as double-insulated | 1926.300(a); 1926.302(a)(1)
+  casing!: Tool casing | Uncracked, with clear, dry vents; if mains powered, earthed or marked as double-insulated | 1926.300(a); 1926.302(a)(1)
   electric: [casing, cord-or-battery]
-  trigger!: Trigger | Moves freely; the tool stops on release | 1926.300(d)
+  trigger!: Trigger | Moves freely and is not taped on; the tool stops on release, or at one touch if it has a lock-on | 1926.300(d)
+  bench-saw-switch:
+    - trigger!: Saw trigger | Moves freely and is not taped on; the motor cuts out on release
   side-handle!: Side handle | Fitted and tight
-  wheel!: Abrasive wheel or disc | No cracks, chips or damp; in date; rung before mounting if vitrified | 1926.303(c)(7)
+  wheel!: Abrasive wheel or disc | With the power off, no cracks, chips or damp; in date; a stone wheel rang clear before mounting | 1926.303(c)(7)
   wheel-speed!: Wheel speed mark | At or above the spindle speed on the machine | 1910.215(d)(1); OSH 119
   flanges!: Flanges and nut | Matched, flat and tight; the wheel fits the spindle without force | 1926.303(c)(8); 1910.215(c)(4); 1910.215(c)(9)
   test-run!: Test run | Guard on and everyone out of line, it runs true for 1 minute, or 3 on a new wheel (Japan's rule) | OSH 118
-  dust!: Water feed or dust extraction | Connected and working when cutting stone, brick or concrete | 1926.1153
+  dust!: Water feed or dust extraction | Connected and working for any work on stone, brick or concrete | 1926.1153
   saw-blade!: Saw blade | With the power disconnected, it is sharp and tight, facing the right way, with no cracks or lost teeth
   motor: Motor and bearings | No heavy sparking, burning smell or rumble
   tool-monthly: [motor, labels, electrical-test]
   spindle!: Spindle | Threads sound, with no play or wobble
   no-volt!: No-volt release | It stays off when the power is cut and restored
-  av-mounts: Anti-vibration mounts | Unsplit and firm
+  av-mounts: Anti-vibration mounts, if fitted | Unsplit and firm; the handles do not flop or knock
   throttle!: Throttle lock-out | The throttle works only with the lock-out held, and snaps back to idle | 1926.300(d)
-  power-head: Engine or battery pack | No fuel leak, with cap and silencer tight; or the pack is uncracked and latched
-  drive: Power lead, battery or air hose | Undamaged and firmly connected; an air hose is locked on | 1926.404(b)(1)(iii)(C); 1926.302(b)
+  power-head!: Engine or battery pack | No fuel leak, cap and silencer tight, and run in open air; or the pack is uncracked and latched
+  drive!: Power lead, battery or air hose | No cuts, bulges or cracks; firmly connected; an air hose is locked on | 1926.404(b)(1)(iii)(C); 1926.302(b); OSH 352
+  hose-valve!: Hose failure valve, if air powered | Fitted at the supply to any hose over 1/2 in bore, the US rule | 1926.302(b)(7)
 types:
   angle-grinder:
     name: Angle grinder
@@ -41,16 +44,16 @@ types:
     aliases: pedestal grinder, off-hand grinder, ryōtō grinder
     pre_use:
       - bolted!: Bench fixing | Bolted down, with no rocking | 1926.300(b)
-      - cord, wheel, wheel-speed, flanges
+      - casing, cord, wheel, wheel-speed, flanges
       - hoods!: Wheel hoods and eye shields | Side covers on and in line with the wheel; shields clear | 1926.303(b); 1926.303(c)(1)
       - rest!: Work rest | Tight, and within 1/8 in (3 mm) of the wheel, the US limit | 1926.303(c)(2)
       - tongue!: Tongue guard | Within 1/4 in (6 mm) of the wheel, the US limit | 1926.300(b)(7)
-      - test-run
+      - test-run, engine-stop
     monthly:
       - rest-gap!: Widest work rest gap | US limit is 1/8 in, which is 3.175 mm | = mm 0..3.175 | 1926.303(c)(2); 1910.215(a)(4)
       - tongue-gap!: Widest tongue guard gap | US limit is 1/4 in, which is 6.35 mm | = mm 0..6.35 | 1926.300(b)(7); 1910.215(b)(9)
       - dressing: Wheel faces | Dressed flat, with no grooves or clogging
-      - spindle, tool-monthly
+      - spindle, no-volt, tool-monthly
   cut-off-saw:
     name: Cut-off saw
     category: machine
@@ -61,7 +64,7 @@ types:
       - wheel-speed, flanges
       - guard!: Adjustable wheel guard | Uncracked, and holds where it is set | 1926.303(b)
       - dust, throttle
-      - idle!: Wheel at idle | Stays still
+      - idle!: Wheel at idle | Comes to rest and stays still with the throttle released
       - test-run, engine-stop
     monthly:
       - belt: Drive belt and cutting arm | Belt tensioned and covered; arm bolts tight
@@ -71,11 +74,13 @@ types:
     category: machine
     aliases: chop saw, abrasive saw, cold saw, metal cut-off machine, high-speed cutter
     pre_use:
-      - electric, wheel, wheel-speed, flanges
+      - electric
+      - wheel!: Abrasive wheel or toothed blade | With the power off, no cracks, chips or lost teeth; a wheel is dry and in date | 1926.303(c)(7)
+      - wheel-speed, flanges
       - vice!: Vice and fence | Clamp the work tightly
       - sparks!: Spark path | Deflector on; nothing that burns is behind it
       - guard!: Swinging guard | Covers the wheel as the arm springs back up | 1926.300(b)
-      - trigger, test-run
+      - bench-saw-switch, test-run
     monthly:
       - depth-stop: Depth stop | Keeps the wheel off the bench
       - pivot: Arm pivot and spring | No side play; lifts the head fully
@@ -89,10 +94,10 @@ types:
       - lower-guard!: Lower guard | With the power disconnected, it springs shut at once from any position; not wedged back | 1926.304(d)
       - shoe!: Base plate locks | Depth and bevel hold, with the blade just through the work
       - knife!: Riving knife, if fitted | Tight and in line with the blade
-      - trigger
+      - trigger!: Saw trigger | The motor cuts out on release; the trigger cannot be locked on and is not taped | 1926.300(d)
     monthly:
       - spring!: Guard spring and pivot | Clean of resin, with a strong return
-      - brake: Blade brake, if fitted | Stops the blade in the maker's time
+      - brake!: Blade brake, if fitted | Stops the blade in the maker's time
       - spindle, tool-monthly
   table-saw:
     name: Table saw
@@ -100,15 +105,15 @@ types:
     aliases: saw bench, bench saw, site saw, marunoko-ban
     pre_use:
       - stand!: Saw stand | Level and steady, with clear space to feed and take off | 1926.300(b)
-      - cord, saw-blade
+      - casing, cord, saw-blade
       - hood!: Crown guard | Covers the blade and sits close to the work | 1926.304(h); 1926.304(i); OSH 123
       - knife!: Riving knife and anti-kickback pawls | Knife tight, in line and close behind the blade; any pawls bite | 1926.304(i)
       - fence!: Rip fence | Locks parallel to the blade
-      - push-stick!: Push stick | At the saw, and in good shape
+      - push-stick!: Push stick | Kept at the saw, with its notch unbroken
       - engine-stop
     monthly:
-      - insert: Table insert | Flush, with a narrow, unbroken slot
-      - run-down: Blade run-down time | From pressing stop; within the maker's figure | = s
+      - insert!: Table insert | Flush, with a narrow, unbroken slot
+      - run-down!: Blade run-down time | From pressing stop; within the maker's figure | = s
       - extraction: Sawdust outlet | Clear, with no build-up around the motor
       - no-volt, tool-monthly
   mitre-saw:
@@ -121,20 +126,21 @@ types:
       - guard!: Self-closing guard | Covers the teeth fully as the head rises | 1926.300(b); OSH 123
       - head!: Head return | Springs to the top by itself
       - locks!: Fence, mitre and bevel locks | All tight; the blade clears the fence
-      - trigger
+      - bench-saw-switch
     monthly:
       - slides: Slide rails | Smooth, with no side play
-      - kerf: Kerf plate | Unbroken
-      - brake!: Electric brake | Stops the blade promptly
+      - kerf: Kerf plate | Screwed down flush, with no gap that could trap an offcut
+      - brake!: Electric brake, if fitted | Stops the blade in the maker's time
       - tool-monthly
   masonry-saw:
     name: Masonry saw
     category: machine
     aliases: brick saw, block saw, tile saw, wet saw, Clipper
     pre_use:
-      - legs!: Legs and water tray | Legs locked; the tray is seated, with clean water over the pump
-      - cord, small-engine
-      - blade!: Segmented blade | No cracks or lost segments; tight, and rated for this speed
+      - legs!: Saw legs | Locked open and steady on level ground
+      - tray: Water tray | Seated, with clean water covering the pump
+      - casing, cord, small-engine
+      - blade!: Segmented blade | With the power off, no cracks or lost segments; tight, and rated for this speed
       - hood!: Blade hood | Encloses the top half of the blade | 1926.702(i)
       - carriage: Sliding table | Rolls freely and cannot leave its rails
       - earth-leakage, dust, engine-stop
@@ -150,8 +156,9 @@ types:
       - piece!: Piece being cut | Propped or slung; services are dead; both sides are fenced off
       - track!: Track or pulley anchors | Tight in sound concrete; end stops fitted
       - cutter!: Blade or diamond wire | No cracks, lost segments, broken strands or worn joints
-      - guards!: Blade hood or wire guards | Cover the whole run
-      - drive, earth-leakage, dust, remote, emergency-stop
+      - guards!: Blade hood or wire guards | Fixed over the whole run, with nobody in line with the cut | 1926.300(b)
+      - drive!: Power cables or hydraulic hoses | No cuts, bulges or leaks; connectors locked, out of the water and clear of the cut | 1926.404(b)(1)(iii)(C); OSH 352
+      - earth-leakage, dust, remote, emergency-stop
     monthly:
       - rollers!: Carriage rollers | Hold the track with no play
       - pulleys: Pulley linings or blade flange | Within the maker's wear limit
@@ -164,10 +171,10 @@ types:
     pre_use:
       - services!: Hidden cables and pipes | Scanned and marked along the chase
       - electric
-      - discs!: Paired discs and spacers | Matched, uncracked and tight
+      - discs!: Paired discs and spacers | With the power disconnected, they are matched, uncracked and tight | 1926.303(c)(7)
       - wheel-speed
       - shroud!: Shroud | Encloses the discs and sits flat on the wall | 1926.300(b)
-      - dust, trigger
+      - dust, trigger, test-run
     monthly:
       - plunge!: Plunge spring and depth lock | Discs withdraw fully; the depth holds
       - rollers: Guide rollers and brush seal | Roll freely and seal the dust in
@@ -193,10 +200,10 @@ types:
     aliases: band saw, portaband, metal band saw
     pre_use:
       - electric
-      - band!: Saw band | No cracks, kinks or stripped teeth
-      - tension!: Band tension | Lever locked; the band sits in both guides
+      - band!: Saw band | With the power disconnected, no cracks, kinks or stripped teeth
+      - tension: Band tension | Lever locked; the band sits in both guides
       - covers!: Pulley covers | In place, leaving only the throat open | 1926.300(b)
-      - stop: Work stop | Tight
+      - stop: Work stop | Tight, so that the work bears on it and cannot be dragged in
       - trigger
     monthly:
       - tyres: Pulley tyres | Unworn and free of swarf
@@ -213,7 +220,7 @@ types:
       - clothing!: Chainsaw clothing | Leg protection, boots, gloves and visor are at hand and uncut
       - throttle
       - brake!: Chain brake | Stops the chain instantly when the front guard is pushed
-      - idle!: Chain at idle | Stays still
+      - idle!: Chain at idle | With the brake off and the throttle released, it does not creep round
       - oiler: Chain oiler | Throws a line of oil from the tip
       - engine-stop
     monthly:
@@ -227,10 +234,10 @@ types:
     pre_use:
       - power-head
       - head!: Blade or line head | Uncracked, with its lock nut tight; no chain flails
-      - deflector!: Debris deflector | The right one for the head, and unbroken
+      - deflector!: Debris deflector | The right one for the head, and unbroken | 1926.300(b)
       - harness!: Harness and handles | Adjusted and tight; the quick release works
       - throttle
-      - idle!: Head at idle | Stays still
+      - idle!: Head at idle | Comes to rest and stays still with the throttle released
       - engine-stop
     monthly:
       - gearhead: Gear head | Greased, with no play
@@ -242,8 +249,9 @@ types:
     aliases: drill, power drill, cordless drill, combi drill, impact driver, screw gun, paddle mixer, impact
     pre_use:
       - electric
-      - chuck!: Chuck or bit holder | Grips firmly, with any key removed
+      - chuck: Chuck or bit holder | Grips firmly, with any key removed
       - bit: Drill or driver bit | Straight, sharp and uncracked
+      - side-handle!: Side handle, if supplied | Fitted and tight for large bits and for mixing
       - torque: Torque and direction selectors | Click into each setting
       - trigger
     monthly:
@@ -253,11 +261,11 @@ types:
   rotary-hammer:
     name: Rotary hammer
     category: machine
-    aliases: SDS drill, hammer drill, rock drill, masonry drill
+    aliases: SDS drill, hammer drill, masonry drill
     pre_use:
-      - services!: Services behind the surface | Scanned and marked
+      - services!: Services behind the surface | Cables and pipes are scanned for and marked, clear of every hole
       - electric
-      - shank!: Bit shank | Greased and locked in; grooves unworn
+      - shank!: Bit shank | Locked in, so that a firm pull does not free it
       - side-handle
       - mode: Mode selector | Locks in drill, hammer and chisel
       - dust, trigger
@@ -272,9 +280,9 @@ types:
     pre_use:
       - casing, drive
       - socket!: Socket | Impact grade, with no cracks or rounded corners
-      - retainer!: Socket retainer | Pin and ring, or detent, holds the socket on
+      - retainer!: Socket retainer | Pin and ring, or detent, holds the socket on | 1926.302(b)
       - reaction!: Reaction arm, if fitted | Locked on and uncracked
-      - tether: Tool tether, at height | Uncut and clipped to a rated point
+      - tether!: Tool tether, at height | Uncut and clipped to a rated point
       - trigger
     monthly:
       - anvil!: Square drive | Not twisted or cracked
@@ -305,8 +313,9 @@ types:
       - base!: Magnet base | Flat and clean, on steel thick enough to hold it
       - strap!: Safety strap | Fitted and tight, to catch the drill if the power fails
       - cutter: Annular cutter and pilot | Sharp, with grub screws tight
-      - swarf-guard!: Swarf guard | In place | 1926.300(b)
+      - swarf-guard!: Swarf guard | Fixed around the cutter, so that a hand or sleeve cannot reach it | 1926.300(b)
       - hold!: Magnet hold | It cannot be rocked; the motor runs only with the magnet on
+      - engine-stop
     monthly:
       - slide: Slide adjustment | The motor stays up by itself, with no side play
       - coolant: Coolant feed | Flows without wetting the electrics
@@ -314,13 +323,14 @@ types:
   jackhammer:
     name: Jackhammer
     category: machine
-    aliases: pavement breaker, road breaker, hand breaker, breaker, pneumatic drill, demolition hammer, chipping hammer, Kango, jack pick, pick, chipper, hatsuri-ki
+    aliases: pavement breaker, road breaker, hand breaker, breaker, pneumatic drill, demolition hammer, chipping hammer, Kango, rock drill, jack pick, pick, chipper, hatsuri-ki
     pre_use:
       - services!: Services in the ground or slab | Located and marked
-      - drive
-      - steel!: Point or chisel | Sharp, with no cracks or mushroomed shank
+      - casing, drive, hose-valve
+      - steel!: Point or chisel | No cracks, chips or mushroomed shank
       - retainer!: Tool retainer | Latches, so that the steel cannot fly out | 1926.302(b)
-      - handles: Sprung handles and silencer | Handles move freely; the silencer is whole
+      - handles: Sprung handles | Tight, with their grips on; they move freely on their springs
+      - silencer: Silencer, if fitted | Whole and clamped on
       - dust, trigger
     monthly:
       - bushing: Chuck bushing | Within the wear gauge
@@ -334,9 +344,9 @@ types:
     pre_use:
       - body!: Nailer body | Uncracked, with every screw tight
       - tip!: Contact tip | With the tool disconnected, it slides freely and springs out | 1926.302(b)
-      - magazine: Magazine | Latches, with the right nails for the tool
       - supply!: Air line, fuel cell or battery | Locked on and not leaking; air is within the tool's marked pressure | 1926.302(b)
       - sequence!: Firing safety | Emptied of nails and aimed at scrap timber, it will not cycle on the trigger alone or the tip alone
+      - magazine: Magazine | Loaded with the tool disconnected, it latches and holds the right nails
     monthly:
       - driver: Driver blade and bumper | Unchipped; nails drive fully
       - mode!: Firing mode | Single-shot is set where the site requires it; no springs removed
@@ -354,7 +364,7 @@ types:
       - loads!: Cartridges and pins | The maker's, at the right strength for the base material
       - behind!: Behind the work | Nobody is there, and the base cannot be shot through
     monthly:
-      - carbon: Carbon | Stripped and cleaned at the maker's count
+      - carbon: Carbon build-up | The tool has been stripped and cleaned within the maker's count of shots
       - count: Cartridge store | Locked and dry; the count matches; misfires are kept apart
       - operators: Operator training | Current for everyone who draws the tool
       - labels
@@ -364,8 +374,8 @@ types:
     aliases: concrete grinder, scarifier, scabbler, floor planer, floor polisher
     pre_use:
       - floor!: Floor surface | Free of bolts and nails that could catch the head
-      - cord, small-engine
-      - tooling!: Grinding segments or cutters | Locked in, evenly worn and uncracked
+      - casing, cord, small-engine
+      - tooling!: Grinding segments or cutters | With the power off, they are locked in and uncracked
       - skirt!: Shroud and skirt | Whole, and touching the floor all round | 1926.300(b)
       - handle: Handle lock | Holds firmly
       - earth-leakage, dust, engine-stop
@@ -382,10 +392,10 @@ types:
       - abrasive: Belt or sheet | Untorn and firmly fixed; a belt tracks centrally
       - pad!: Backing pad or drum | Uncracked and tight
       - bag: Dust bag or hose | Fitted, and emptied so that dust cannot catch fire
-      - switch!: Sander switch | Turns off at a touch, and any lock-on releases
+      - switch!: Sander switch | Turns off at a touch, and any lock-on releases | 1926.300(d)
     monthly:
       - rollers: Rollers or pad brake | Run smoothly and slow promptly
-      - ducts: Dust passages | Clear
+      - ducts: Dust passages | Not clogged, from the pad through to the outlet
       - tool-monthly
   router-or-planer:
     name: Router or power planer
@@ -394,10 +404,10 @@ types:
     pre_use:
       - electric
       - cutter!: Cutter or knives | With the power disconnected, they are sharp, uncracked and tight; rated for the speed
-      - depth!: Depth lock and fence | Hold their settings
+      - depth: Depth lock and fence | Hold their settings
       - chip-guard!: Chip guard and parking foot | Those fitted are whole and spring into place | 1926.300(b)
       - outlet: Chip outlet | Clear, and connected to extraction
-      - engine-stop
+      - engine-stop | 1926.300(d)
     monthly:
       - collet!: Collet or knife clamps | Clean, with no scoring or stripped screws
       - sole: Sole plate | Flat and tight
@@ -424,7 +434,7 @@ types:
     aliases: sandblaster, blast pot, shot blaster, grit blaster, sandblast
     pre_use:
       - pot!: Blast pot | No dents or deep rust; the hatch and pop-up valve seal
-      - air-hose
+      - air-hose, hose-valve
       - blast-hose!: Blast hose and nozzle | No soft spots or cracks; couplings pinned; bonded against static
       - helmet!: Air-fed helmet | Visor and cape whole; clean air flows; the monitor shows no alarm
       - enclosure!: Blasting area | Sheeted and signed, with others kept out
@@ -441,7 +451,7 @@ types:
     pre_use:
       - stands!: Machine and pipe stands | Steady, with the turning pipe fenced off
       - electric
-      - jaws!: Chuck jaws | Clean, and grip without slipping
+      - jaws: Chuck jaws | Clean, and grip without slipping
       - dies: Dies and cutter wheel | Sharp, unchipped and locked in
       - oil: Cutting oil | Flows to the dies, with none on the floor
       - foot-switch!: Foot switch | Shrouded; the machine stops when it is released
@@ -456,7 +466,7 @@ types:
     pre_use:
       - drive
       - head!: Tool head and jaws | No cracks, above all around the pivots
-      - pin!: Head locking pin | Fully home
+      - pin!: Head locking pin | Pushed fully home and latched, so that the head cannot open under load
       - dies!: Dies | A matched pair for the fitting, clean and seated
       - release!: Ram release | Stops and returns the ram at any point; no oil leaks
     monthly:
@@ -488,7 +498,7 @@ types:
       - jaws!: Spanner and wrench jaws | Not sprung or rounded | 1926.301
       - edges: Cutting edges | Sharp, and sheathed or retracted when carried
       - insulated!: Insulated tools | Coating whole, with no metal showing through
-      - tethers: Tethers, at height | Uncut, and rated for the tool's weight
+      - tethers!: Tethers, at height | Uncut, and rated for the tool's weight
     monthly:
       - home-made!: Home-made or altered tools | None in the kit
       - ratchets: Ratchets and adjusters | Hold without slipping
