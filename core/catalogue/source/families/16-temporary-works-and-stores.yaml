@@ -1,19 +1,25 @@
 family: Temporary works and stored materials
 shared:
-  drawings!: Design drawings | On site, and the work matches them | 1926.703(a)(2); 1926.703(b)(1)
-  pour-watch!: Movement during and after a pour | Seen from outside the fall zone, no settlement, bulging or loosening; someone is named to watch | 1926.703(b)(3); OSH 244
+  drawings!: Design drawings | On site, and the work matches them | 1926.703(a)(2)
+  pour-watch!: Movement, on a pour day | Watched from outside the fall zone before, during and after the pour, nothing settles, bulges or loosens
+  shoring-drawings:
+    - drawings | 1926.703(b)(1)
+  shoring-watch:
+    - pour-watch | 1926.703(b)(3); OSH 244
   sills!: Sills and base plates | Sound, and bearing fully on a base that cannot sink or slide | 1926.703(b)(5); 1926.703(b)(6); OSH 242; OSH 244
   ground!: Ground around the dig | No cracks, slumping or bulging, above all after rain or frost | 1926.651(k)(1); CDM 22(4)
-  spoil!: Spoil and plant | Kept back from the edge; at least 2 ft in the US | 1926.651(j)(2)
+  spoil!: Spoil and plant | Kept back from the edge or retained; at least 2 ft in the US | 1926.651(j)(2)
   water!: Water in the dig | None building up; no soil washing in | 1926.651(k)(1); 1926.651(h)
   way-out!: Way out | A tied ladder or ramp is close by; within 25 ft in a US trench | 1926.651(c)(2)
-  air!: Air, where it could be bad | Tested from outside, and safe for oxygen and gas, before anyone enters | 1926.651(k)(1); Anoxia 3
+  air!: Air, where it could be bad | Tested from outside before entry, with no alarm; in the US, oxygen is 19.5 % or more and gas at most 20 % LEL | 1926.651(k)(1); 1926.651(g)(1); Anoxia 3
   edge!: Edge barriers | Keep people and vehicles from falling in
-  dig: [ground, spoil, edge, water, air, way-out]
-  weekly!: Weekly inspection of supports | Made within 7 days, Japan's interval, and after any earthquake or heavy rain | OSH 373
+  services!: Exposed services | Every pipe and cable in the dig is supported, marked and undamaged
+  dig: [ground, spoil, edge, services, water, air, way-out]
+  weekly: Weekly inspection of supports | Made within 7 days, Japan's interval, and after any earthquake or heavy rain | OSH 373
   dig-design!: Depth and ground against the design | Still within what the support was chosen for
+  under-dig!: Dig below the support | Enter 0 if none. US limit is 2 ft, and only if designed for it | = ft 0..2
   aisles: Aisles | Clear and wide enough for people and plant | 1926.250(a)
-  floor-load!: Load on the floor or ground | Within its limit, and back from openings and edges | 1926.250(a); 1926.250(b)(1)
+  floor-load!: Load on the floor or ground | Within its limit and back from edges; 6 ft from a floor opening or hoistway, the US rule | 1926.250(a); 1926.250(b)(1)
   bearers!: Bearers and ground beneath | Level and uncrushed, with no sinking
 types:
   formwork:
@@ -22,16 +28,16 @@ types:
     aliases: formwork, forms, gang form, shuttering, shutters, formply, katawaku, konpane
     pre_use:
       - drawings
-      - panels!: Panels and walers | No cracked frames, rot or split faces | OSH 237
+      - panels!: Panels and walers | No cracked frames, rot or split faces
       - ties!: Form ties and clamps | Every one is in and tight; no rod is bent or welded
       - push-pulls!: Push-pull props | Pinned and anchored at both ends; the form is plumb
       - stop-ends!: Stop ends and kickers | Braced against the pressure and against uplift
-      - platform!: Pouring platform | Fully boarded and railed, with a fixed ladder
-      - rebar: Projecting bars and ties | Capped or guarded | 1926.701(b)
+      - platform!: Pouring platform | Fully boarded and railed, with a fixed ladder | 1926.451(f)(3); WAHR 13
+      - rebar!: Projecting bars and ties | Capped or guarded | 1926.701(b)
       - pour-watch
     monthly:
       - lifting!: Panel lifting hooks and points | Rated, uncracked and locking
-      - threads!: Tie rod threads and wing nuts | Clean and unworn
+      - threads!: Tie rod threads and wing nuts | No stripped, stretched or cracked threads; nuts run on by hand
       - faces: Form faces | Clean, with nails drawn
       - stored!: Stored panels | Laid flat or racked against the wind
   slab-formwork:
@@ -39,18 +45,19 @@ types:
     category: material
     aliases: table form, flying form, deck formwork, soffit formwork, formwork
     pre_use:
-      - drawings, sills
+      - shoring-drawings, sills
       - legs!: Legs and drop heads | Plumb, pinned and locked up | 1926.703(b)(6); OSH 244
-      - beams!: Primary and secondary beams | Undamaged, centred in the heads and lapped as drawn | 1926.703(b)(2); 1926.703(b)(7)
+      - bracing!: Bracing between the legs | Fitted and tight in both directions, as drawn | 1926.703(b)(8); OSH 242; OSH 244
+      - beams!: Primary and secondary beams | Undamaged, centred in the heads and lapped as drawn | 1926.703(b)(2); 1926.703(b)(7); OSH 237; OSH 244
       - deck!: Deck sheets | Fixed down, with no gaps or unsupported ends
-      - leading-edge!: Deck edges | Railed, with openings covered
+      - leading-edge!: Deck edges | Railed, with openings covered | WAHR 13
       - stacks!: Materials on the deck | Spread out, and within the design load
-      - pour-watch
+      - shoring-watch
     monthly:
       - timber!: Timber beams | No split flanges, saw cuts or rot
       - table-bolts!: Table connections and lifting points | Tight and uncracked
       - back-props!: Back-propping | Stays until the engineer permits striking
-      - trolley: Shifting trolley | Brakes and lowering control work
+      - trolley: Shifting trolley, if used | Its brakes hold, and it lowers a table under control
   climbing-formwork:
     name: Climbing formwork
     category: material
@@ -60,8 +67,8 @@ types:
       - strength!: Concrete strength at the anchors | Confirmed as enough before loading or climbing
       - shoes!: Anchors and climbing shoes | Bolts fully home; every safety pin is in
       - wind!: Wind ties and wind speed | Ties tight; wind is below the limit for the operation
-      - decks!: Decks, flaps and screens | Closed to the wall and railed, with nothing loose | 1926.451(f)(3)
-      - rams!: Climbing rams, if fitted | No leaks; pawls engage; all move together
+      - decks!: Decks, flaps and screens | Closed to the wall and railed, with nothing loose | 1926.451(f)(3); WAHR 13
+      - rams!: Climbing rams, if fitted | No leaks; pawls engage; on a climb, all move together
       - escape!: Ladders and hatches | Give a clear way off every level
       - pour-watch
     monthly:
@@ -74,32 +81,33 @@ types:
     category: material
     aliases: prop, Acrow, Acrow prop, post shore, adjustable prop, back prop, strongboy, pipe support
     pre_use:
-      - drawings
+      - shoring-drawings
       - tubes!: Prop tubes | Straight, with no dents, creases or deep rust | 1926.703(b)(2); OSH 237; OSH 244
       - pins!: Prop pins | The maker's own, fully through; no nails or rebar | OSH 242
       - sills
       - plumb!: Plumb and centring | Upright and tight, with the load central on the head | 1926.703(b)(6); 1926.703(b)(7)
-      - lacing!: Lacing and stacked props | Laced both ways as drawn; any tiers are in line, spliced and braced | 1926.703(b)(8); OSH 242
-      - pour-watch
+      - lacing!: Lacing and stacked props | Laced both ways as drawn; any tiers are in line, spliced and braced | 1926.703(b)(8); OSH 242; OSH 244
+      - shoring-watch
     monthly:
       - collars!: Collars and threads | Uncracked, and turn freely
       - plates!: End plates | Flat, with sound welds
       - extension!: Extension against the load table | Each prop's length still allows its load
+      - joined!: Joined and tall props | In Japan, at most 2 are joined, by 4 bolts or a fitting; above 3.5 m they are laced both ways every 2 m | OSH 242
       - disturbed!: Props left in place | None has been removed, knocked or left slack
   falsework:
     name: Falsework tower
     category: material
     aliases: falsework, shoring tower, shoring frames, support scaffold, bent, shihokō
     pre_use:
-      - drawings, sills
+      - shoring-drawings, sills
       - frames!: Tower legs and frames | Plumb and undamaged, with joints pinned or clamped | 1926.703(b)(2); OSH 237; OSH 242; OSH 244
-      - bracing!: Diagonal and plan bracing | Complete and tight in both directions | 1926.703(b)(8)
+      - bracing!: Diagonal and plan bracing | Complete and tight in both directions | 1926.703(b)(8); OSH 244
       - jacks!: Head and base jacks | Tight, and extended no further than drawn | 1926.703(b)(6)
       - forkheads!: Beams in the forkheads | Centred and wedged | 1926.703(b)(7)
       - permit!: Permit to load | Signed before any load goes on
-      - pour-watch
+      - shoring-watch
     monthly:
-      - settlement: Greatest settlement | By level against the first survey; within the designer's figure | = mm
+      - settlement!: Greatest settlement | By level against the first survey; within the designer's figure | = mm
       - scour!: Ground at the bases | Drained, with no scour or digging nearby
       - impact!: Vehicle protection | Barriers in place; no strike marks
       - frame
@@ -109,27 +117,28 @@ types:
     aliases: trench shield, drag box, manhole box, shoring box, tatekomi dodome
     pre_use:
       - dig
-      - panels!: Box panels | No holes, buckles or cracked welds | 1926.652(d)(1); CDM 22(4)
-      - spreaders!: Spreaders and pins | Straight, with every pin and clip in; nothing hangs on them | 1926.652(e)(1)(i)
+      - panels!: Box panels | Seen from above before entry, no holes, buckles or cracked welds | 1926.651(k)(1); 1926.652(d)(1); CDM 22(4)
+      - spreaders!: Spreaders and pins | Straight, with every pin and clip in; nothing hangs on them | 1926.651(k)(1); 1926.652(e)(1)(i); CDM 22(4)
       - seating!: Fit in the trench | Reaches above the soil and is packed so that it cannot shift; the dig goes no deeper than designed | 1926.652(g)(1)(ii); 1926.652(g)(2)
-      - ends!: Open ends | Closed off or battered back
+      - ends!: Open ends | Closed off or battered back, so that no soil can run in
     monthly:
       - weekly, dig-design
-      - under-dig!: Dig below the box | Enter 0 if none. US limit is 2 ft, and only if designed for it | = ft 0..2 | 1926.652(g)(2)
+      - under-dig | 1926.652(g)(2)
       - eyes!: Lifting and pulling eyes | Uncracked and unstretched
-      - stacking!: Connectors between stacked boxes | All pinned
+      - stacking!: Connectors between stacked boxes | Every one is in, pinned and clipped; N/A for a single box
   sheet-piling:
     name: Sheet piling and struts
     category: material
     aliases: sheet piles, trench sheets, walers, cofferdam, soldier piles, earth retaining wall, yaita, kiribari
     pre_use:
       - dig
-      - sheets!: Sheets or lagging | In line and interlocked, with no bulge or soil running through | 1926.652(d)(1); CDM 22(4); CDM 23(2); OSH 373
-      - walings!: Walings | Straight, on their hangers, and packed to the sheets | 1926.652(e)(1)(i); OSH 373
-      - struts!: Struts and their joints | All present, tight and unbowed; nothing is stored on them | 1926.651(k)(1); OSH 373
-      - base!: Base of the dig | No heave or boiling
+      - sheets!: Sheets or lagging | In line and interlocked, with no bulge or soil running through | 1926.651(k)(1); 1926.652(d)(1); CDM 22(4); CDM 23(2); OSH 373
+      - walings!: Walings | Straight, on their hangers, and packed to the sheets | 1926.651(k)(1); 1926.652(e)(1)(i); CDM 22(4); CDM 23(2); OSH 373
+      - struts!: Struts and their joints | All present, tight and unbowed; nothing is stored on them | 1926.651(k)(1); CDM 22(4); CDM 23(2); OSH 373
+      - base!: Base of the dig | Not heaving up, and no water or sand is bubbling through | 1926.651(k)(1)
     monthly:
       - weekly, dig-design
+      - under-dig | 1926.652(e)(2)(i)
       - movement!: Wall movement since installation | By survey; below the designer's trigger level | = mm
       - connections!: Bolts, welds and anchors | Tight, with no cracks or heavy rust | OSH 373
       - neighbours!: Nearby roads and buildings | No new cracks or settlement
@@ -139,12 +148,15 @@ types:
     aliases: speed shore, bracing frame, hydraulic waler, manhole brace, trench jack, trench strut
     pre_use:
       - dig
-      - cylinders!: Shoring cylinders | Tight against the face, with no leaks or bent rods | 1926.652(d)(1); CDM 22(4)
-      - lock-offs!: Lock-off valves and pins | Valves shut; every pin clipped | 1926.652(e)(1)(i)
+      - cylinders!: Shoring cylinders | Seen from above before entry, all are tight, with no leaks or bent rods | 1926.651(k)(1); 1926.652(d)(1); CDM 22(4); OSH 373
+      - lock-offs!: Lock-off valves and pins | Valves shut; every pin clipped | 1926.651(k)(1); 1926.652(e)(1)(i); CDM 22(4)
       - chains!: Hanging chains or rails | Hold each frame level, at the designed spacing
+      - face!: Soil face between the shores | Bears on the rails or sheets, with no voids and no soil running out | 1926.651(k)(1); CDM 22(4)
     monthly:
       - weekly, dig-design
+      - under-dig | 1926.652(e)(2)(i)
       - pressure!: Lowest cylinder pressure | By the pump's gauge; within the supplier's range | = bar
+      - members!: Rails, walers and their joints | No bends, cracked welds, heavy rust or worn pin holes | OSH 373
       - pump: Hand pump and release tool | Work from outside the trench; the fluid suits the season
   open-excavation:
     name: Sloped or benched excavation
@@ -153,8 +165,7 @@ types:
     pre_use:
       - dig
       - batter!: Slopes and benches | Cut to the planned angle, with no undercut | 1926.651(k)(1)
-      - loose!: Loose rock and lumps | None on the faces above the work
-      - services!: Exposed services | Supported, marked and undamaged
+      - loose!: Loose rock and lumps | None on the faces above the work | 1926.651(k)(1)
     monthly:
       - angle!: Steepest slope | No steeper than the design for this soil | = degrees
       - erosion!: Face protection | Sheeting and cut-off drains are intact, with no gullies
@@ -180,7 +191,7 @@ types:
     category: material
     aliases: crane mat, outrigger pad, bog mat, spreader mat, timber mat, ground protection mat, cribbing
     pre_use:
-      - size!: Mat size | At least the area that the lift plan gives for this ground
+      - size!: Mat size | At least the area that the lift plan gives for this ground | Crane 70-3
       - sound!: Mat body | No splits, crushing or permanent dishing
       - bedding!: Bedding | Flat on level ground, bridging no void or drain
       - centred!: Load position | The foot or track sits in the middle
@@ -201,16 +212,16 @@ types:
       - blockage!: Inside the chute | Clear from top to bottom. Never look up it from below or lean into it
       - discharge!: Discharge area | Fenced off, over a sheeted skip
     monthly:
-      - wear: Section walls | No holes or splits, above all at bends
+      - wear!: Section walls | No holes or splits, above all at bends
       - hangers!: Hanger brackets | Not stretched or pulling through
       - length!: Hanging length | Within what the top fixing is rated for
-      - side-entries: Side entry covers | Close when not in use
+      - side-entries!: Side entry covers | Close when not in use
   waste-skip:
     name: Waste skip
     category: material
     aliases: skip, dumpster, skip bin, roll-off, waste container, bakkan
     pre_use:
-      - standing!: Skip position | On firm, level ground, clear of exits and away from buildings that could catch fire
+      - standing: Skip position | On firm, level ground, clear of exits and away from buildings that could catch fire
       - level: Fill level | No higher than the sides
       - waste: Waste type | No gas bottles, batteries, liquids or hot ash
       - door!: Drop door | Latched and pinned
@@ -226,7 +237,7 @@ types:
     aliases: rebar, rebar bundles, reinforcement, mesh, structural steel, steelwork, steel beams, reo, tekkin, tekkotsu
     pre_use:
       - stable!: Steel stacks | Low and level, on timbers; nothing can slide or roll over | 1926.250(a); 1926.250(b)
-      - ends!: Projecting bar ends | Capped, bent over or fenced | 1926.701(b)
+      - ends!: Projecting bar ends | Capped, bent over or fenced wherever someone could fall on them | 1926.701(b)
       - ties!: Bundle ties | Intact, and not used for lifting
       - sling-gap: Sling space | Timbers leave room to pass slings without reaching under
       - floor-load, aisles
@@ -321,8 +332,10 @@ types:
       - segregation!: Segregation | Products that react together are kept apart | 1926.250(b)
       - sump: Spill sump | Empty and unholed
       - vents!: Ventilation | Vents clear, with no build-up of fumes
-      - ignition!: Fire precautions | No ignition source or rubbish nearby; an extinguisher is at hand
-      - door: Store door | Closes and locks; hazard signs are readable
+      - ignition!: Ignition sources | No smoking, hot work, heater or rubbish in or near the store
+      - extinguisher!: Extinguisher for the store | Close by outside the door, charged and right for what is kept
+      - door: Store door | Closes and locks
+      - signs: Hazard signs | Readable from outside, and match what is kept
     monthly:
       - inventory: Inventory and safety data sheets | Match what is inside
       - quantity!: Quantity held | Within the store's rating and any permit
@@ -333,10 +346,10 @@ types:
     category: material
     aliases: shipping container, conex, tool store, site box, job box, racking, shelving
     pre_use:
-      - level!: Container supports | All corners bear on firm, level ground
+      - level!: Container or rack footing | Every corner or upright bears on firm, level ground
       - doors: Doors or lid | Open without force and can be held against wind or falling
       - shelves!: Racks | Fixed upright and within their rating, with heavy items low | 1926.250(a)
-      - contents!: Fuel and gas | None inside unless the store is made for it | 1926.250(b)
+      - contents!: Fuel and gas | None inside unless the store is made for it
       - aisles
     monthly:
       - roof: Roof and floor | No leaks or soft patches
