@@ -2,7 +2,7 @@ family: Site safety and measuring
 shared:
   in-place!: Position and access | At its marked place, in plain view, with nothing in the way
   calibration: Calibration certificate | In date, with no drop or repair since
-  tripod: Tripod | Legs clamp tight, on firm ground out of the way of plant
+  tripod: Tripod or mount | Clamps tight, on firm ground out of the way of plant
   battery: Battery charge | Enough for the shift, with clean contacts
   carry-case: Carrying case | Dry inside, with working catches
 types:
@@ -13,14 +13,15 @@ types:
     pre_use:
       - in-place | 1910.157(c)(1)
       - class!: Extinguisher type | Suits the fire risks here, with a readable label
+      - shell!: Extinguisher body | No dents, deep rust or leaks
       - pin!: Pin and seal | Pin in; tamper seal unbroken
       - gauge!: Charge gauge, if fitted | Needle in the green | 1910.157(c)(4)
       - hose!: Hose or horn | Uncracked and unblocked
     monthly:
       - in-place | 1910.157(e)(2); 1910.157(c)(1)
       - charge!: Charge, by gauge or weight | In the green, or at the weight on the label; seal unbroken | 1910.157(e)(2); 1910.157(c)(4)
-      - body!: Body, base and handle | No dents, rust, leaks or bent lever; nozzle clear | 1910.157(e)(2)
-      - frost: Frost protection | A water or foam type is kept from freezing | 1926.150(c)(1)(v)
+      - body!: Body, base and handle | No dents, rust, leaks or bent lever; nozzle clear | 1910.157(e)(2); 1926.150(c)(1)(viii)
+      - frost!: Frost protection | A water or foam type is kept from freezing | 1926.150(c)(1)(v)
       - distance: Walk to an extinguisher | Within 100 ft of any work, and 50 ft of more than 5 gal of flammable liquid, the US limits | 1926.150(c)(1)(i); 1926.150(c)(1)(vi)
       - service: Service label | Maintained within a year, the US interval; the pressure test is in date | 1910.157(e)(3); 1910.157(f)(2); CDM 32(3)
   fire-alarm:
@@ -31,13 +32,13 @@ types:
       - call-points!: Call points | In place on each escape route, and easy to reach
       - panel!: Base station | Shows no fault or lost unit
       - detectors!: Detector heads | Uncovered, unless a permit is open
-      - power!: Alarm batteries | No low warning
+      - power!: Alarm batteries | No unit shows or sounds a low-battery warning
       - notice: Fire action notice | Shows the present routes and assembly point
     monthly:
       - sounding!: Sounding test | One call point sets off every sounder
       - audibility!: Audibility | Heard in each work area over the noise
-      - coverage: Coverage | Extended to every new floor and area
-      - log: Test log | Up to date
+      - coverage!: Coverage | Extended to every new floor and area
+      - log: Test log | Shows each routine test, with a different call point used in turn
   first-aid-kit:
     name: First aid kit
     category: material
@@ -88,7 +89,7 @@ types:
     category: material
     aliases: spill response kit, absorbent pads, drip tray, plant nappy
     pre_use:
-      - in-place
+      - in-place: Position and access | At its marked place, close to the fuel or chemicals, with nothing in the way
       - absorbents: Pads, socks and granules | Dry, unused and as listed
       - kind: Absorbent type | Suits the oil or chemical kept here
       - gloves: Gloves and goggles | In the kit and unused
@@ -112,7 +113,7 @@ types:
       - length!: Line length | US minimum is 90 ft | = ft 90.. | 1926.106(c)
       - spacing: Distance to the next buoy | US limit is 200 ft; N/A if one covers the site | = ft 0..200 | 1926.106(c)
       - rot!: Line strength | Not faded, brittle or chafed
-      - light: Buoy light, if fitted | Works
+      - light: Buoy light, if fitted | Lights when tested, and its battery is in date
   work-boat:
     name: Work or rescue boat
     category: machine
@@ -120,12 +121,15 @@ types:
     pre_use:
       - hull!: Hull and bung | No holes or soft tubes; bung in; bilge dry
       - fuel-leaks
-      - outboard!: Outboard and propeller | Clamped tight; blades whole; enough fuel for the shift
-      - gear!: Boat equipment | Life jackets, oars, throw line, bailer and anchor are aboard
+      - fuel: Fuel level | Enough for the shift, with a reserve
+      - outboard!: Outboard and propeller | Seen with the engine off, it is clamped tight and the blades are whole
+      - gear!: Boat equipment | Oars, throw line, bailer and anchor are aboard and stowed
+      - jackets!: Life jackets | One for each person aboard, with no tears or broken buckles | 1926.106(b)
+      - load!: People and load | Within the boat's plate, and spread so that it floats level
       - radio!: Boat radio | Heard clearly ashore
-      - cooling: Cooling water | Flows as soon as the engine starts
-      - kill-cord!: Kill cord | Stops the engine when pulled
+      - cooling!: Cooling water | Flows as soon as the engine starts
       - helm!: Helm and gears | Full lock both ways; ahead and astern engage
+      - kill-cord!: Kill cord | Stops the engine when pulled
     monthly:
       - transom!: Transom and cleats | Firm and uncracked
       - moorings: Mooring lines | Unchafed, and quick to cast off
@@ -137,21 +141,21 @@ types:
     aliases: gas monitor, four-gas monitor, multi-gas meter, gas meter, sniffer, oxygen meter, gas kenchiki
     pre_use:
       - inlets!: Sensor inlets | Clean, dry and uncovered; the case is uncracked
-      - battery
+      - battery!: Battery charge | Enough for the whole entry or shift, with no low warning
       - due!: Calibration due date | Not passed
       - zero!: Fresh-air reading | In clean air, oxygen reads normal and other gases read zero
       - bump!: Bump test | Test gas sets off the sound, light and vibration for every sensor
       - pump!: Sample pump, if fitted | Alarms when the tube is blocked
       - oxygen!: Oxygen in the space, before entry | Sample from outside. US range for confined spaces is 19.5 to 23.5 %; N/A if no entry is planned | = % 19.5..23.5 | Anoxia 3; 1926.1202
-      - flammable!: Flammable gas in the space | Sampled from outside. US limit for confined spaces is 10 % of the lower explosive limit | = % LEL 0..10 | 1926.1202
-      - sulphide!: Hydrogen sulphide in the space | Japan's limit is 10 ppm; N/A where it cannot occur | = ppm 0..10 | Anoxia 3; Anoxia 5
-      - monoxide!: Carbon monoxide in the space | Sampled from outside; below the site's entry limit, with no alarm
+      - flammable!: Flammable gas in the space | Sample from outside. US confined space limit is 10 % of the lower explosive limit; N/A if no entry is planned | = % LEL 0..10 | 1926.1202
+      - sulphide!: Hydrogen sulphide in the space | Sample from outside. Japan's limit is 10 ppm; N/A where it cannot occur | = ppm 0..10 | Anoxia 3; Anoxia 5
+      - monoxide!: Carbon monoxide in the space | Sampled from outside, it is below the site's entry limit, with no alarm; N/A if no entry is planned
     monthly:
       - set-points!: Alarm set points | Match the site's entry procedure
       - sensor-life!: Sensor life | Every sensor is within its life
       - test-gas: Test gas bottle | The right mix, in date and not empty
       - log: Stored alarms | Downloaded and looked into
-      - calibration
+      - calibration!: Calibration certificate | In date, with no drop, soaking or repair since
   rescue-tripod:
     name: Rescue tripod and winch
     category: material
@@ -165,7 +169,8 @@ types:
       - winch!: Raise, lower and hold | Winds both ways and holds when the handle is let go
     monthly:
       - retrieval!: Retrieval mode | Engages and lifts a test weight
-      - feet: Tripod feet | Pivot freely, with grip left
+      - full-cable!: Winch cable, wound right out | No rust, crushing or broken wires down to the drum; it rewinds evenly
+      - feet!: Tripod feet | Pivot freely, with grip left
       - marking!: Marking for people | Readable, with the rated load | LOLER 7
       - examination
   site-fence:
@@ -196,7 +201,7 @@ types:
     monthly:
       - ends!: End treatments | Ramped or cushioned, and anchored
       - strikes!: Impact damage | No cracked units or exposed steel
-      - anchors!: Ground anchors, if used | Tight
+      - anchors!: Ground anchors, if used | Every one is in and tight, in unbroken pavement
       - drainage: Drain slots | Clear, with no ponding on the road
   traffic-signs:
     name: Traffic signs and cones
@@ -207,7 +212,7 @@ types:
       - faces!: Sign faces | Clean, upright and not hidden by plant or branches
       - sandbags: Sign ballast | Sandbags are on every frame
       - taper!: Cone taper | Complete and evenly spaced
-      - footway: Pedestrian route | Signed, continuous and free of trips
+      - footway!: Pedestrian route | Signed, continuous and free of trips
     monthly:
       - night!: Night visibility | Signs and sleeves shine in headlights
       - frames: Sign frames | Unbent, with every clip
@@ -222,9 +227,9 @@ types:
       - sight!: Sight line | Drivers can see it from the planned distance
       - battery
       - lamps!: Lamps or display | Every aspect lights, showing the right arrow or message
-      - sequence!: Sequence and timing | Opposing greens never show together; all-red clears the works
+      - sequence!: Sequence and timing, for traffic lights | Opposing greens never show together; all-red clears the works
     monthly:
-      - fail-safe!: Loss of link | The heads go to their safe state
+      - fail-safe!: Loss of link between heads | Tested with traffic held, every head goes to its safe state
       - detectors: Vehicle detectors | Respond on each approach
       - solar: Solar panel and charger | Clean, and charging
       - towing
@@ -245,7 +250,7 @@ types:
   total-station:
     name: Total station
     category: machine
-    aliases: theodolite, EDM, transit, survey instrument, GPS rover, GNSS receiver, kōha
+    aliases: theodolite, EDM, transit, survey instrument, kōha
     pre_use:
       - tripod, battery
       - tribrach: Tribrach | Locked, with no play in the foot screws
@@ -256,6 +261,22 @@ types:
       - collimation: Two-face angle difference | Within the maker's figure | = arcsec
       - baseline: Distance on a known baseline | Agrees within the maker's figure
       - carry-case, calibration
+  gnss-receiver:
+    name: GNSS receiver
+    category: machine
+    aliases: GPS rover, GNSS rover, GPS base station, RTK rover
+    pre_use:
+      - antenna: Antenna and controller | Uncracked and clamped tight, with their port covers shut
+      - pole: Survey pole | Straight, with its tip tight; its height matches the one entered
+      - battery
+      - overhead!: Overhead lines | None within reach of the pole at full length, even when it is carried
+      - fix: Satellite fix | Corrections are arriving, and the precision shown suits the job
+      - control: Check on a control point | Position and height agree within the job's tolerance
+    monthly:
+      - bubble: Pole bubble | Stays centred as the pole is turned in a stand
+      - base: Base station mount, if used | Has not moved against the site's control points
+      - site-files: Site grid and design files | The current issue is loaded
+      - carry-case
   optical-level:
     name: Optical level
     category: machine
@@ -265,7 +286,8 @@ types:
       - bubble: Circular bubble | Stays centred through a full turn
       - focus: Lens and cross hairs | Clean and sharp
       - compensator: Compensator | The reading returns after a light tap
-      - staff!: Levelling staff | Sections click home; it is kept well away from overhead lines
+      - staff: Levelling staff | Each section clicks home, so that readings are true
+      - overhead!: Overhead lines | None within reach of the staff at full length, even when it is carried
     monthly:
       - two-peg: Two-peg test error | Within the job's tolerance | = mm
       - staff-foot: Staff foot and markings | Unworn and readable
@@ -296,7 +318,7 @@ types:
       - talk!: Talk button | Springs back without sticking
       - call!: Radio check | Clear both ways from where you will work
     monthly:
-      - dead-spots!: Dead spots | None in new basements, shafts or floors
+      - dead-spots: Dead spots | None in new basements, shafts or floors
       - headset: Headset and clip | Lead unfrayed; the clip holds
       - endurance: Battery endurance | Still lasts a full shift
       - emergency!: Emergency button, if fitted | Raises the alarm
@@ -307,8 +329,8 @@ types:
     pre_use:
       - steps!: Cabin steps and handrails | Firm, lit and not slippery
       - exits!: Exits | Clear, and open from inside without a key
-      - heaters!: Heaters and cookers | Uncovered, with no gas smell
-      - sockets: Sockets and chargers | Not overloaded or scorched
+      - heaters!: Heaters and cookers | Nothing is draped on or stored against them; no smell of gas
+      - sockets!: Sockets and chargers | Not overloaded or scorched
       - fire-point: Cabin extinguisher | In place and charged
       - welfare: Drinking water and washing | Running, with clean surfaces and emptied bins
     monthly:
@@ -328,8 +350,9 @@ types:
       - clean: Seat and floor | Clean and dry
     monthly:
       - service: Emptying record | Serviced as often as its use needs
-      - vent: Vent pipe and light | Clear and working
-      - skids: Skids and lifting points | Uncracked
+      - vent: Vent pipe | Fixed and unblocked, so that the cubicle airs
+      - light: Toilet light, if fitted | Works for use after dark
+      - skids!: Skids and lifting points | Uncracked
       - number: Number of toilets | Enough for the people now on site
   general-machine:
     name: Other machine
@@ -338,7 +361,8 @@ types:
     pre_use:
       - stable!: Stability | Stands firm or is fixed down, with room to work around it | PUWER 20
       - damage!: Damage and loose parts | No cracks, missing bolts or makeshift repairs | 1926.20(b)(2)
-      - supply!: Power supply and fluids | Cables and hoses undamaged; levels right; no leaks
+      - supply!: Power supply | Cables, hoses and any fuel lines are undamaged, with no leaks
+      - levels: Fluid levels | Any oil, coolant or other fluid is between its marks
       - guards | PUWER 11(3); 1926.300(b)
       - controls!: Controls | Clearly marked, and each does what it says | PUWER 17(1)
       - stop!: Stop controls | Within reach; the stop and any emergency stop work at once | PUWER 15; PUWER 16
