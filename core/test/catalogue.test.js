@@ -67,12 +67,12 @@ test('no two types have the same pre-use list', () => {
   assertNone(repeatsIn(types.map((type) => textsOf(type, 'pre_use').sort().join('|'))));
 });
 
-test('at least 3 items of each type are shared with no more than two other types', () => {
+test('at least 3 pre-use items and a monthly one are shared with no more than two other types', () => {
   const users = new Map(items.map((item) => [item.text, new Set()]));
   for (const item of items) users.get(item.text).add(item.type.key);
   const isOwn = (item) => users.get(item.text).size <= 3;
-  everyType((type) => type.items.filter(isOwn).length >= 3);
-  everyList((list) => list.some(isOwn));
+  everyType((type) => listOf(type, 'pre_use').filter(isOwn).length >= 3);
+  everyType((type) => listOf(type, 'monthly').some(isOwn));
 });
 
 test('most of a monthly list is not on the pre-use list', () => {

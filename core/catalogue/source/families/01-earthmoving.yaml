@@ -12,11 +12,11 @@ shared:
   arm-prop: Loader arm safety prop | On the machine, unbent and with its pin. Never go under raised arms without it
   door-interlock!: Seat bar and door interlock | Tried from the seat with the arms down, nothing moves with the bar up or the door open
   mount-plate!: Attachment plate pins | Both pins fully through the attachment; it stays on when pressed to the ground
-  rear-exit: Emergency exit window | Release tag or hammer in place; nothing blocks the way out
+  rear-exit!: Emergency exit window | Release tag or hammer in place; nothing blocks the way out
   cab-guard!: Cab structure and roof guard | No cracks or loose mounts; roof guard fitted where rock may fall | OSH 153
   side-screens!: Cab side screens | Both in place, so no limb can reach the moving arms | 1926.602(a)(10)
   loader-bucket!: Loader bucket and hitch | Both pins are retained, or show through a quick hitch; no cracks at the hinges
-  lift-tilt!: Lift and tilt | With everyone clear, the arms raise and hold, and the bucket crowds and dumps smoothly
+  lift-tilt!: Lift and tilt | With everyone clear, the arms and bucket follow the lever, and hold on release
   rollover:
     - rops | 1926.1000
   earthmover-cab:
@@ -35,10 +35,11 @@ types:
     aliases: digger, trackhoe, hydraulic excavator, crawler excavator, tracked excavator, 360, tracked digger, backhoe, yumbo, power shovel, drag shovel
     pre_use:
       - tracks, bucket, digging-arm, hydraulics, diesel
-      - tail-swing: Tail swing and digging area | Counterweight secure; room to slew without trapping anyone; buried services marked; overhead lines clear
+      - tail-swing!: Digging and slewing area | Buried services marked; overhead lines clear; room to slew without trapping anyone
       - steps, earthmover-cab, lock-lever, earthmover-signals, motions, plant-on-tracks
     monthly:
       - diesel-monthly, tracks-monthly, slew-ring, arm-pins, bucket-wear, lifting-point
+      - counterweight!: Counterweight bolts | All present and tight, with no gap or movement at the frame
       - cab-guard, boom-drift, plant-monthly
   mini-excavator:
     name: Mini excavator
@@ -93,7 +94,7 @@ types:
     aliases: dozer, crawler dozer, crawler tractor, track-type tractor, buru
     pre_use:
       - tracks
-      - blade!: Blade and push arms | Trunnion caps and pins tight; no cracks; cutting edge bolts all present
+      - blade!: Blade and push arms | Trunnion caps and pins tight; no cracks in the arms or their mountings
       - ripper: Ripper or winch, if fitted | Shank pins and tips retained; winch rope unkinked and unbroken
       - hydraulics, diesel, steps, rollover, earthmover-cab, earthmover-signals
       - decelerator!: Decelerator and parking lock | Pedal slows the machine; with the lock set, the travel lever gives no drive
@@ -185,7 +186,7 @@ types:
     pre_use:
       - wheels
       - mouldboard: Mouldboard and cutting edges | Bolts all present; slide rails clean; edges not worn into the board
-      - circle!: Circle and drawbar | Ball joint and lift ram sockets tight; no broken teeth; saddle pin locked
+      - circle!: Circle and drawbar | Ball joint and lift ram sockets tight; saddle pin locked; the circle holds the blade's angle
       - hydraulics, diesel, steps, rollover, earthmover-cab, earthmover-signals
       - wheel-lean: Wheel lean and frame articulation | Both move fully, hold, and return to straight
       - earthmover-on-wheels

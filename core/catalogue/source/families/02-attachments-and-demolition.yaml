@@ -4,7 +4,7 @@ shared:
   carrier-match!: Match to the carrier | Weight, oil flow and pressure are within the carrier's chart | OSH 166-3
   screen-guard!: Carrier's front screen guard | Fitted and undamaged, to stop flying fragments
   bracket!: Head bracket and pin bores | Cleaned and free of cracks; bores not oval; bolts at torque | OSH 168
-  rotator!: Rotator, if fitted | Bolts tight; play within limits; turns and stops smoothly with no leaks | OSH 168
+  rotator!: Rotator, if fitted | Bolts tight; play within the maker's limit; it stops on release, with no oil dripping | OSH 168
   attachment-monthly:
     - bracket
     - hydraulics-monthly | OSH 168
@@ -98,7 +98,7 @@ types:
       - teeth: Crushing teeth | Carrier off, hands out of the jaws. Teeth secure and uncracked; no rebar wound in
       - rod-guard: Cylinder rod guard | In place and clear of the rod
       - screen-guard
-      - jaws!: Jaw movement | Opens and closes fully, and holds when the control is released
+      - jaws!: Jaw movement | With everyone clear, they follow the control and hold when it is released
     monthly:
       - facing: Hard facing | Not worn through to the parent metal
       - cutters: Rebar cutters | Edges unchipped; bolts tight; gap within limits
@@ -174,7 +174,7 @@ types:
     aliases: Brokk, remote demolition machine, robotic breaker
     pre_use:
       - floor!: Floor capacity | Confirmed for the robot and its debris; the operator can stand clear of the fall zone
-      - supply!: Trailing supply cable | Uncut, strain-relieved and led away from the tracks and falling debris
+      - supply!: Trailing supply cable | Uncut, strain-relieved and led away from the tracks and falling debris | 1926.404(b)(1)(iii)(C); OSH 352
       - tracks
       - arm-tool!: Arm and tool mounting | No cracks; every pin retained; the tool is one that the maker allows
       - hydraulics, earth-leakage, emergency-stop
@@ -210,7 +210,8 @@ types:
     category: machine
     aliases: screener, trommel, riddle, mobile screen, vibrating screen, scalper
     pre_use:
-      - legs!: Jack legs and folding conveyors | Legs on firm ground; every conveyor pinned in its working position
+      - legs!: Jack legs | Down and pinned on firm ground, with the plant level
+      - folding!: Folding conveyors | Every one is pinned in its working position
       - mesh: Screen meshes or drum | Seen while isolated, they are tensioned, with no holes or blinding
       - grid!: Tipping grid | Hinges pinned; nobody can stand where oversize falls
       - guards | OSH 151-82

@@ -51,9 +51,9 @@ types:
     pre_use:
       - wheels, hydraulics | OSH 151-57
       - articulation, diesel, steps, rops, seat-belt
-      - forward-view: View over the skip | The skip is not loaded above the sight line; any camera is clean
+      - forward-view!: View over the skip | From the seat you can see a person in front, over the load or on the camera
       - lights, horn | OSH 151-57
-      - skip!: Skip tip and swivel | On level ground, it tips and returns smoothly; a swivel skip locks straight ahead | OSH 151-57
+      - skip!: Skip tip and swivel | On level ground, it tips and returns under control; a swivel skip locks straight ahead | OSH 151-57
       - steering, brakes | OSH 151-57
     monthly:
       - diesel-monthly, wheels-monthly
@@ -70,7 +70,7 @@ types:
       - bogies: Bogie rollers | All pivot freely, with the track guides running between them
       - diesel, rops, plant-cab
       - lights, horn | OSH 151-57
-      - bed!: Dump bed | Raises, holds and lowers smoothly; side gates latch; the prop is on board | OSH 151-57
+      - bed!: Dump bed | Raises, holds and lowers under control; side gates latch. Never go under it without its prop | OSH 151-57
       - facing: Travel direction indicator, if it slews | Shows which way the tracks will drive
       - track-drive | OSH 151-57
     monthly:
@@ -99,7 +99,8 @@ types:
     pre_use:
       - truck-cold
       - cargo: Tools and cargo | Tied down or behind a bulkhead; nothing loose among the seats
-      - rack: Roof rack and doors | Ladders clamped; doors and tailgate latch shut
+      - rack!: Roof rack, if fitted | Bolted tight, with ladders and pipes clamped to it
+      - doors!: Doors and tailgate | Each latches shut
       - whip: Site beacon and whip flag, if required | Fixed high enough for a plant operator to see; the beacon flashes
       - coupling, truck-kit, truck-running
     monthly:
@@ -129,7 +130,7 @@ types:
     pre_use:
       - truck-cold
       - suction!: Suction hose and boom | Clamps locked; no holes or hydraulic leaks; the boom stows and locks | OSH 151-75
-      - door!: Spoil tank door | Seals and locks shut; its prop is on board
+      - door!: Spoil tank door | Seals and locks shut. Never go under the open door without its prop
       - lance!: Air or water lance | Hose and insulated shaft undamaged; aimed at the ground, its flow stops on release
       - coupling, truck-kit
       - vacuum-break!: Vacuum relief and stop | Kills the suction at once from the remote and from the truck
@@ -148,7 +149,7 @@ types:
       - compartments!: Product tanks and valves | Lids locked; valves shut and dry; hazard placards match the load
       - nozzle!: Delivery hose and nozzle | No cracks or drips; the nozzle shuts off by itself | 1926.152(g)(4); OSH 151-75
       - static!: Static bonding reel | Cable unbroken; clamp bites on bare metal
-      - spill-kit!: Extinguishers and spill kit | Extinguishers charged and within reach; absorbents on board | 1926.152(g)(11)
+      - spill-kit!: Emergency kit | Extinguishers are charged and within reach. Restock used absorbents before leaving | 1926.152(g)(11)
       - coupling, truck-kit, truck-running
     monthly:
       - shut-off!: Emergency fuel shut-off | Stops the pump and closes the foot valves
@@ -179,11 +180,11 @@ types:
       - truck-cold
       - fifth-wheel!: Fifth wheel and neck, if articulated | Jaw locked and clipped; neck pins in; air and light lines connected | 1926.601(b)(14)
       - ramps!: Loading ramps and deck | No leaks or broken boards; ramps chained up for travel | OSH 151-75
-      - chains!: Chains and binders | Rated for the load, unstretched and tight; travel height shown in the cab
+      - chains!: Chains and binders | Rated for the load, unstretched and tight
       - truck-kit, truck-running
     monthly:
       - kingpin!: Kingpin and rubbing plate, if fitted | Wear within the gauge; no cracks
-      - winch: Loading winch | Rope unkinked and unbroken; the brake holds
+      - winch!: Loading winch, if fitted | Rope unkinked and unbroken; the brake holds
       - frame, hydraulics-monthly, truck-monthly
   utility-vehicle:
     name: Utility vehicle
@@ -212,7 +213,7 @@ types:
       - diesel
       - racks: Racks and footwells | Loads tied and within the rack limits; footwells unbroken
       - coupling
-      - helmet: Rider's helmet | At hand, uncracked and with a working strap
+      - helmet!: Rider's helmet | At hand, uncracked and with a working strap
       - throttle!: Thumb throttle | With the engine off, it snaps shut at full lock either way | 1926.601(b)(14)
       - engine-stop
       - lights, horn, steering, brakes | 1926.601(b)(14)
@@ -227,7 +228,8 @@ types:
     pre_use:
       - power-unit
       - couplings!: Couplings and safety chains | Pins locked and chains on between every car | OSH 232; 1926.800(r)(1)(i)
-      - running-gear!: Wheels and track ahead | Every wheel is on the rail with its flange whole; the track is clear and points are set
+      - running-gear!: Rail wheels | Every one is on the rail, with its flange whole
+      - track!: Track ahead | Clear of people and objects, with the points set
       - collector: Current collector, if fitted | Seen from a safe distance, it bears evenly on the wire, with sound insulation | OSH 232
       - air!: Air pipes | Pressure builds and holds, with no hiss | OSH 232
       - signals!: Headlamps and warning bell | Lamps lit at both ends; the bell or horn is loud | OSH 232

@@ -6,15 +6,15 @@ shared:
     - power-lines | 1926.1408
   crane-tyres:
     - wheels | 1926.1412(d)(1)(ix)
-  crane-lines!: Hydraulic oil and pressure lines | Oil at the mark; no drips, bulges, hissing or worn-through covers, above all where lines flex | 1926.1412(d)(1)(iii); 1926.1412(d)(1)(iv)
-  crane-drives: Winches and drive parts | No heavy wear or loose parts; brakes and linkages free of oil, water and dirt | 1926.1412(d)(1)(ii)
+  crane-lines!: Hydraulic oil and pressure lines | No drips, bulges, hissing or worn-through covers, above all where lines flex. Top up oil that is below the mark | 1926.1412(d)(1)(iii); 1926.1412(d)(1)(iv)
+  crane-drives!: Winches and drive parts | No heavy wear or loose parts; brakes and linkages free of oil, water and dirt | 1926.1412(d)(1)(ii)
   crane-electrics: Electrical equipment | Works; cables and boxes are undamaged, clean and dry | 1926.1412(d)(1)(viii)
   crane-machinery: [crane-lines, crane-drives, crane-electrics]
   reeving!: Rope reeving and path | Reeved as the maker shows; seated in every sheave, spooled evenly and rubbing nowhere | 1926.1412(d)(1)(vi)
   crane-tackle:
     - wire-rope | 1926.1412(d)(1)(vii); 1926.1413(a)
     - hook | 1926.1412(d)(1)(v); 1926.1433(d)(4)
-  crane-cab: Cab windows and extinguisher | Glass clean, with no cracks that spoil the view; wipers work; extinguisher on board | 1926.1412(d)(1)(xii); 1926.1433(d)(6)
+  crane-cab: Operator's cab | Glass clean, with no cracks that spoil the view; wipers work; extinguisher on board | 1926.1412(d)(1)(xii); 1926.1433(d)(6)
   crane-controls!: Crane controls | Each gives the marked motion smoothly and returns to neutral | 1926.1412(d)(1)(i)
   two-block!: Over-hoist (anti two-block) cut-out | Inching the empty hook up to the switch sounds the alarm or stops the hoist. Never let the blocks touch | 1926.1412(d)(1)(xiv)
   load-indicator!: Load indicator and overload alarm | Set for this rig; load, radius and angle read true; alarm works; override is off | 1926.1412(d)(1)(xiv)
@@ -30,7 +30,7 @@ shared:
   # Monthly: the points of the shift check again, looked at more closely.
   support-monthly!: Ground, supports and level | No settlement or pooled water; level indicator agrees with a spirit level | 1926.1412(e)
   tyres-monthly!: Tyre pressures and condition | Gauged cold at the chart's pressure; no cuts to the cords; nuts at torque | 1926.1412(e)
-  lines-monthly!: Pressure lines and oil, if hydraulic | Oil at the mark; no drips, bulges or worn-through covers at full pressure. Never feel for leaks by hand | 1926.1412(e)
+  lines-monthly!: Pressure lines and oil, if hydraulic | No drips, bulges or worn-through covers at full pressure. Top up low oil. Never feel for leaks by hand | 1926.1412(e)
   drives-monthly!: Drums, gears and drive parts | Mountings tight; wear within limits; no oil, water or dirt on brakes or linkages | 1926.1412(e)
   rope-monthly!: Ropes along their working length | No distortion, deep rust, burns, broken strand or power-line contact; sound at ends, crossovers and sheaves | 1926.1413(b)
   broken-wires!: Most broken wires in one rope lay | Ordinary running rope. US limit is 5; N/A if every rope is rotation-resistant | = wires 0..5 | 1926.1413(a)(2)(ii)(A)(1)
@@ -41,8 +41,8 @@ shared:
   dead-wraps!: Rope left on each drum | At least 2 wraps, the US minimum, at the lowest hook and boom positions; more if the maker says | 1926.1417(t)
   sheaves!: Sheaves and reeving | Reeved to the manual; sheaves turn freely, with smooth grooves and rope guards in place | 1926.1412(e)
   hook-monthly!: Hook block, close up | No cracks, twist or spread; nut locked; swivel free; latch closes the throat | 1926.1412(e)
-  electrics-monthly: Wiring, switchboard and controller | Isolated before opening. Dry and clean inside; terminals tight; no burnt contacts or cracked insulation | 1926.1412(e)
-  cab-monthly: Cab glass and extinguisher, if a cab is fitted | Glass gives a clear view all round; extinguisher charged and in date | 1926.1412(e); 1926.1433(d)(6)
+  electrics-monthly!: Wiring, switchboard and controller | Isolated before opening. Dry and clean inside; terminals tight; no burnt contacts or cracked insulation | 1926.1412(e)
+  cab-monthly: Operator's cab, if fitted | Glass gives a clear view all round; extinguisher charged and in date | 1926.1412(e); 1926.1433(d)(6)
   crane-controls-monthly!: Control adjustment | Every motion starts gently and stops in neutral, with no sticking or creep | 1926.1412(e)
   devices-monthly!: Every limiter, indicator and alarm | Each passes the maker's test, never an overload; load display matches a known weight; horn sounds | 1926.1412(e)
   crane-brakes-monthly!: Brakes and clutches under load | Hold a known load just off the ground with no slip; linings within limits; pedal locks and pawls engage | 1926.1412(e)
@@ -59,7 +59,7 @@ shared:
     - crane-controls-monthly, devices-monthly, crane-brakes-monthly | Crane 77
     - crane-papers
   telescopic-boom!: Telescopic boom and fly jib | No dents or cracks; jib pinned in its stowed or working position; jib stops in place | 1926.1415
-  wear-pads: Boom sections and wear pads | Fully extended, the boom is straight, slides smoothly and shows no cracked welds
+  wear-pads!: Boom sections and wear pads | Fully extended, the boom is straight, with no cracked welds and no pad worn past the maker's limit
   holding-valves!: Outrigger holding valves | Jacks hold the crane level with the engine off, with no creep | 1926.1412(e); 1926.1415
   pedal-locks!: Slew lock and brake pedal locks | Those fitted engage, hold and release fully | 1926.1412(d)(1)(xiv); 1926.1415
   crane-rails!: Rails, stops and clamps, if rail-mounted | Track clear and well supported; end stops fixed; clamps grip | 1926.1412(d)(1)(xiii); Crane 36
@@ -79,7 +79,8 @@ shared:
   weather!: After a storm or earthquake | None since the last check, or the crane has been inspected since | Crane 37
   wind-gauge!: Wind gauge | Turns and reads; wind is below the limit for this crane and load | 1926.1412(d)(1)(xiv); 1926.1435(e)(6)
   tower-limits!: Trolley, luffing, slew and travel limits | Approached slowly, each one fitted stops its motion short of the end stop | 1926.1412(d)(1)(xiv); 1926.1435(e)(5)
-  tower-stops!: Dead-man levers and emergency stop | Motion stops on letting go; the stop button applies every brake; horn sounds | 1926.1412(d)(1)(xiv); 1926.1435(d)(2)
+  tower-stops!: Dead-man levers and emergency stop | Motion stops on letting go; the stop button applies every brake | 1926.1412(d)(1)(xiv); 1926.1435(d)(2)
+  tower-horn!: Warning horn | Heard clearly where the loads are landed | 1926.1412(d)(1)(xiv)
   tower-devices!: End stops, check valves and fail-safe brakes | Jib and trolley stops sound; valves and pressure limiter hold; brakes set on power loss | 1926.1412(e); 1926.1435(d)(2)
   mast-bolts!: Mast and structural bolts or pins | All present, tight and locked, with no rust streaks or movement marks | 1926.1435(f)(4)
   boom-limits!: Boom stops and boom hoist limiter | Boom and jib stops undamaged; luffed up slowly, the boom cuts out before it reaches them | 1926.1412(d)(1)(xiv); 1926.1415; 1926.1416(d)
@@ -102,7 +103,8 @@ types:
       - reeving, crane-tackle, crane-cab, mobile-running
     monthly:
       - hours, support-monthly, tyres-monthly, slew-ring
-      - carrier!: Carrier brakes and steering | Air builds and holds; brakes pull up straight; every steered axle follows
+      - carrier!: Carrier brakes | Air builds and holds; service brakes pull up straight; the parking brake holds
+      - carrier-steering!: Carrier steering | Every steered axle follows the wheel, with no heavy slack
       - suspension-lock: Suspension locks | Axles lock for lifting and level again for travel, with no leaks
       - wear-pads, holding-valves, mobile-monthly
   rough-terrain-crane:
@@ -120,7 +122,8 @@ types:
     monthly:
       - hours, support-monthly, tyres-monthly, slew-ring
       - axle-lockout!: Rear axle lockout | Locks when the boom slews off centre, for lifting on tyres
-      - steer-modes!: Steering modes and travel brakes | Rear wheels centre and lock; service and parking brakes hold
+      - steer-modes!: Steering modes | Each one engages; the rear wheels centre and lock for the road
+      - brakes-monthly
       - aux-hook!: Auxiliary hook and single-line sheave | Wedge socket correctly made up; its own over-hoist switch works
       - wear-pads, holding-valves, mobile-monthly
   crawler-crane:
@@ -130,7 +133,7 @@ types:
     pre_use:
       - platform!: Working platform under the tracks | Firm or matted along both tracks, back from edges, with no settlement or pooled water | 1926.1412(d)(1)(x); Crane 70-3
       - crane-level, crane-clearance
-      - crawlers!: Crawlers and counterweights | Side frames extended and pinned; tracks tensioned; weights match the chart and are locked
+      - crawlers!: Set-up against the load chart | Side frames are extended and pinned, and counterweights are locked on, as the chart in use shows
       - power-unit, crane-machinery
       - boom!: Boom, pendants and luffing rope | No bent chords, lacings or sections; pins locked; ropes sound and evenly loaded | 1926.1413(a)
       - reeving, crane-tackle, crane-cab, pedal-locks, boom-limits, mobile-running
@@ -149,14 +152,16 @@ types:
       - base!: Base, ballast and mast | Drained, unsettled and plumb; ballast in place; no loose bolts seen on the climb | 1926.1412(d)(1)(x); 1926.1412(d)(1)(xi)
       - crane-rails, crane-machinery
       - trolley!: Trolley and jib track, or luffing gear | Track clear; wheels, ropes and end stops sound | Crane 36; 1926.1435(d)(2)
-      - fixed-tackle, crane-cab, wind-gauge, tower-stops, fixed-running, tower-limits, load-indicator
+      - fixed-tackle, crane-cab, wind-gauge, tower-horn, tower-stops, fixed-running, tower-limits, load-indicator
     monthly:
       - support-monthly, rails-monthly, mast-bolts
       - ties!: Top tie, braces and floor supports | Collars, wedges and anchors are tight, with no cracks in the structure behind | 1926.1435(f)(4)
       - climb!: Ladders, rest platforms and jib lifeline | Fixed and complete; hatches close
       - slew-ring, collectors, cab-monthly
-      - weathervane!: Free slew and zoning | The jib weathervanes when parked; approached slowly, each anti-collision zone stops the crane
-      - lamps: Aviation lamps and signs, if fitted | Lamps light; signs are fixed tight and no larger than the maker allows
+      - weathervane!: Free slew | With the slew brake released for parking, the jib turns with the wind
+      - zoning!: Anti-collision zones, if set | Approached slowly, each one stops the crane
+      - lamps: Aviation lamps, if fitted | Every one lights
+      - signs!: Signs on the crane, if any | Fixed tight, and no larger than the maker allows for wind
       - tower-devices, fixed-monthly
   self-erecting-tower-crane:
     name: Self-erecting tower crane
@@ -167,7 +172,7 @@ types:
       - base-level!: Base level | Within the maker's tolerance, with every screw jack bearing and locked | 1926.1412(d)(1)(xi)
       - ballast!: Slewing ballast | Every block in place and tied; its swing is fenced off
       - unfolded!: Mast and jib locks | Fully unfolded and pinned; tie bars taut; trolley track clear | Crane 36
-      - crane-machinery, fixed-tackle, wind-gauge, tower-stops, fixed-running, tower-limits, load-indicator
+      - crane-machinery, fixed-tackle, wind-gauge, tower-horn, tower-stops, fixed-running, tower-limits, load-indicator
     monthly:
       - support-monthly, mast-bolts, slew-ring
       - erection-gear: Erection ropes and rams | Undamaged, anchored and left as the manual states for service
@@ -178,7 +183,7 @@ types:
     category: machine
     aliases: lorry loader, Hiab, boom truck, knuckle boom, articulating crane, vehicle loading crane, VLC, crane truck, Unic, cargo crane, grab lorry
     pre_use:
-      - road-check!: Vehicle road check | Brakes, steering, lights, horn, wipers, seat belts and any coupling all work | 1926.601(b)(14); OSH 151-75
+      - road-check!: Vehicle road check | Brakes, steering, lights, horn, wipers, seat belts and any coupling all work; the glass gives a clear view | 1926.601(b)(14); OSH 151-75; 1926.1412(d)(1)(xii)
       - crane-ground | Crane 70-3; Crane 70-5
       - legs!: Stabiliser legs | Beams locked out, legs on pads and not creeping; the truck is braked | 1926.1412(d)(1)(xiv); 1926.1415
       - crane-level, crane-clearance, crane-tyres, crane-machinery
@@ -322,7 +327,7 @@ types:
     category: machine
     aliases: floating crane, crane barge, pontoon crane, derrick barge
     pre_use:
-      - boarding!: Way aboard and lifesaving gear | Gangway or ladder secured; a life jacket for everyone; lifebuoy and line at hand
+      - boarding!: Protection from drowning | Gangway or ladder secured; a life jacket for everyone; lifebuoy and line at hand
       - lashings!: Fastenings to the vessel | Tie-downs and stops are tight, with no wear, rust or cracked welds | 1926.1437(h)(1)
       - trim!: List and trim | Within the marine load chart; moorings or spuds hold; deck mats unshifted | 1926.1412(d)(1)(x); 1926.1412(d)(1)(xi)
       - crane-clearance, power-unit, crane-machinery, lattice, reeving, crane-tackle, crane-cab, pedal-locks, boom-limits, mobile-running

@@ -38,7 +38,7 @@ types:
       - wheels | OSH 151-25
       - forks, mast
       - hydraulics | OSH 151-25
-      - energy!: Fuel, gas bottle or battery | Secured, with no leak, gas smell or damaged cable; fluids at their marks | 1910.178(p)(4)
+      - energy!: Fuel, gas bottle or battery | Secured, with no leak, gas smell or damaged cable. Top up low fluids before starting | 1910.178(p)(4)
       - overhead-guard, capacity-plate, seat-belt
       - seat-switch!: Seat switch, if fitted | With the parking brake on and forks down, drive and mast go dead as you rise from the seat
       - lift-tilt!: Lift, tilt and side shift | With nothing overhead, each is smooth through full travel; raised forks do not sink | OSH 151-25
@@ -46,7 +46,7 @@ types:
     monthly:
       - chain-stretch
       - counterweight!: Counterweight bolts | Tight, with no extra weight added
-      - tilt-rams: Tilt ram ends and mast pivots | Locked and even on both sides, with little play | OSH 151-22
+      - tilt-rams!: Tilt ram ends and mast pivots | Locked and even on both sides, with little play | OSH 151-22
       - lift-truck-monthly
   rough-terrain-forklift:
     name: Rough-terrain forklift
@@ -77,7 +77,7 @@ types:
       - headstock!: Boom and headstock | No cracks or dents; the attachment's locking pin is fully home | OSH 151-25
       - hydraulics | OSH 151-25
       - power-unit | 1910.178(p)(4)
-      - side-window!: Boom-side window and view | Window unbroken, so nobody can lean under the boom; glass and mirrors give a clear view
+      - side-window!: Cab windows | The boom-side one is unbroken, so nobody can lean under the boom. Clean glass and mirrors before driving
       - rops | 1926.602(c)(1)(v)
       - capacity-plate, seat-belt
       - moment!: Load moment indicator | Passes its test; the override is off; boom angle and length marks are readable
@@ -94,7 +94,7 @@ types:
     aliases: pallet truck, pallet jack, pump truck, hand lift, hand pallet
     pre_use:
       - load-mark
-      - forks!: Fork blades | Straight, level and uncracked
+      - forks!: Fork blades | Neither is cracked or bent
       - rollers: Steer wheels and load rollers | Turn freely, with no flats or wound wrapping
       - handle: Handle | Springs upright; pivot pin retained
       - pump: Pump and release lever | Lifts, holds in neutral and lowers gently
@@ -109,16 +109,18 @@ types:
     aliases: stacker, walkie, electric pallet truck, electric pallet jack, pedestrian stacker
     pre_use:
       - traction-battery, capacity-plate, forks
-      - wheels: Drive wheel and foot guard | Tread whole; the skirt keeps feet away from the wheel | OSH 151-25
-      - mast-screen!: Mast screen and chains, if fitted | Screen keeps hands out; chains even and anchored
+      - wheels!: Drive wheel and foot guard | The tyre is not breaking up; the skirt keeps feet away from the wheel | OSH 151-25
+      - mast-screen!: Mast screen, if fitted | Fixed and unbroken, so that no hand can reach into the mast
+      - chains!: Lift chains, if fitted | Even and anchored, with no cracked links | OSH 151-25
       - tiller!: Tiller brake | Stops the truck with the tiller fully up or fully down; steering is free | 1910.178(q)(7); OSH 151-25
-      - belly!: Belly button and horn | Pressed by hand from the side at creep speed, it stops or reverses the truck; the horn sounds | 1910.178(q)(7); OSH 151-25
+      - belly!: Belly button | Pressed by hand from the side at creep speed, it stops or reverses the truck | 1910.178(q)(7)
+      - horn!: Horn | Heard above site noise | 1910.178(q)(7); OSH 151-25
       - lift!: Lift and lower | Smooth, with no leak or sinking | OSH 151-25
     monthly:
       - battery-bank, frame
       - mast-wear!: Forks, lift chains and guards | No cracks; fork heels and any chains are within the wear limits; guards bolted tight | OSH 151-22
       - disconnect!: Battery disconnect | Cuts all power and applies the brake
-      - tiller-pivot: Tiller pivot and spring | Returns upright unaided, with little play | OSH 151-22
+      - tiller-pivot!: Tiller pivot and spring | Returns upright unaided, with little play | OSH 151-22
       - hydraulics-monthly, clutch, brakes-monthly | OSH 151-22
       - examination | OSH 151-21
   material-hoist:
@@ -132,9 +134,9 @@ types:
       - landing-gates | 1926.552(b)(2)
       - platform!: Platform and overhead covers | Floor and sides sound; covers over the car and operator are in place | 1926.552(b)(3); 1926.552(b)(4)
       - drive!: Rope path or rack | Rope seated in each sheave, with no kinks, burns or groups of broken wires; or the rack has no broken teeth | Crane 193; 1926.552(a)(3)
-      - emergency-stop
+      - cord, earth-leakage, emergency-stop
       - brake!: Hoist brake and clutch | Stop the empty platform near the base and hold it without slip | Crane 193
-      - limits!: Top and bottom limits | Stop the empty platform at each end of a trial run
+      - limits!: Top and bottom limits | Stop the empty platform at each end of a trial run | 1926.800(t)(3)(xix)
     monthly:
       - guides!: Mast and guide rails | Plumb; joints bolted; rollers run true | Crane 192
       - ties!: Ties and guy anchorages | Tight at both ends, with no movement | Crane 192
@@ -153,7 +155,7 @@ types:
       - weather | Crane 156
       - hoistway
       - mast-ties!: Mast and ties, seen from the car | No loose bolts, bent ties or damaged rack | 1926.552(c)(3)
-      - cable!: Trailing cable | Uncut, running in its guides and coiling without snags
+      - cable!: Trailing cable | Uncut, running in its guides and coiling without snags | OSH 352
       - car: Car and data plate | Floor, roof and light sound; load and passenger limits readable | 1926.552(c)(10)
       - landing-gates | 1926.552(c)(4)
       - interlocks!: Car door and hatch interlocks | Tried at the base, the car will not move with any door or the hatch open | 1926.552(c)(8)
@@ -191,7 +193,7 @@ types:
       - power-lines, drop-zone
       - track!: Track sections | Straight and locked together, at an angle shown on the load plate
       - support!: Foot and head supports | Foot cannot slide; head tied; props fitted on long runs
-      - carriage!: Carriage | Rollers captive on the track; load sides in place; no-riders sign readable | 1926.552(b)(1)
+      - carriage!: Carriage | Rollers captive on the track; load sides in place. Nobody rides on it, and a sign says so | 1926.552(b)(1)
       - wire-rope | Crane 193
       - cord, earth-leakage, small-engine
       - brake!: Winch brake and end stop | Carriage holds on release and stops at the top | Crane 193
@@ -199,7 +201,8 @@ types:
       - catch!: Broken-rope catch | Tried empty near the foot of the track, it grips when the rope goes slack
       - knee!: Knee joint and track welds | No cracks, dents or worn holes | Crane 192
       - head-pulley!: Head pulley and winch mounting | Pulley turns freely with its keeper on; the winch is locked to the track | Crane 192
-      - hoist-wires, wiring | Crane 192
+      - brake-wear!: Winch brake under rated load | Holds the carriage near the foot of the track with no slip | Crane 192
+      - hoist-wires, wiring, controls-monthly | Crane 192
       - examination
   gin-wheel:
     name: Gin wheel
@@ -240,7 +243,7 @@ types:
     pre_use:
       - hoist-rating, support, both-hooks, load-chain
       - chain-bag!: Chain bag | Securely hung, untorn and not overfull
-      - supply!: Supply cable or air hose | Undamaged and strain-relieved; an air hose is locked on | 1926.554(a)(5)
+      - supply!: Supply cable or air hose | Undamaged and strain-relieved; an air hose is locked on | 1926.554(a)(5); 1926.404(b)(1)(iii)(C); OSH 352
       - pendant!: Pendant buttons | Up is up; each springs off; the stop button works | Crane 36
       - limits!: Upper and lower limits | Stop the hook at each end, tried slowly with no load | Crane 36
       - brake!: Hoist brake | Stops a load promptly with no drift | Crane 36
@@ -289,13 +292,13 @@ types:
       - rating, wire-rope, hook
       - spooling!: Spooling and lead | Even layers, with the maker's dead turns left; nobody stands in the bight
       - guards | 1926.553(a)(1)
-      - supply!: Power supply | Cable, hose or fuel line is undamaged and secured
+      - supply!: Power supply | Cable, hose or fuel line is undamaged and secured | 1926.404(b)(1)(iii)(C); OSH 352
       - brake!: Drum brake and pawl | Hold a load just off the ground, or a light pull, when the control is released
       - emergency-stop
     monthly:
       - restart!: No-restart protection, if electric | After a power cut it stays stopped until the control is set to off | 1926.553(a)(3)
-      - gearbox: Gearbox and clutch | Oil at level; the clutch locks fully in
-      - fairleads: Fairleads and lead blocks | Turn freely, ungrooved and firmly anchored
+      - gearbox!: Drum clutch and gears | The clutch locks fully in; no gear jumps or grinds. Top up low gear oil
+      - fairleads!: Fairleads and lead blocks | Firmly anchored, with no seized roller or groove that could cut the rope
       - rope-diameter, frame, examination
   material-lift:
     name: Material lift
@@ -308,7 +311,7 @@ types:
       - cradle!: Forks or cradle | Unbent and pinned in
       - cable!: Lifting cable | On its pulleys, with no kinks or broken wires
       - winch!: Hand winch | Clicks going up; with the load just raised, it holds when your grip is eased
-      - mast: Mast sections | Rise and fall in order without sticking
+      - mast!: Mast sections | Rise and fall in order without sticking
     monthly:
       - pulleys!: Pulleys and cable anchor | Pulleys unchipped and guarded; the anchor is tight
       - discs!: Winch gears and friction discs | Teeth whole; discs dry and within limits
@@ -337,7 +340,7 @@ types:
       - supports!: Conveyor supports | Firm and tied; anyone passing below is shielded from spillage
       - nip-guards!: Nip guards | Fixed at the head, tail and drive, so no hand can reach a drum | OSH 151-82
       - cord, earth-leakage
-      - warning: Start-up warning | Heard along the whole run before the belt moves | 1926.555(a)(1)
+      - warning!: Start-up warning | Heard along the whole run before the belt moves | 1926.555(a)(1)
       - drive: Motor, drums and belt | Run quietly; the belt is untorn and tracks centrally | OSH 151-82
       - emergency-stop | OSH 151-82; 1926.555(a)(3)
       - runback!: Anti-runback device | A loaded, inclined belt stays still when stopped | OSH 151-82
@@ -358,7 +361,7 @@ types:
       - reverse!: Reverse speed | Tried in the open, it is no faster than a slow walk; pressing any anti-crush bar by hand stops it
     monthly:
       - small-engine-service, frame
-      - cables: Control cables | Unfrayed, adjusted and returning freely
+      - cables!: Control cables | Unfrayed, adjusted and returning freely
       - tip-pivot: Tipping pivots | Pins retained; any ram is dry
       - brakes-monthly
   wheelbarrow:
@@ -386,7 +389,7 @@ types:
       - handle: Push handle and uprights | Locked in place and unbent
       - castors: Wheels and castors | Roll and swivel freely; none loose
       - brake: Foot brake, if fitted | Holds the loaded trolley still
-      - restraint: Load restraint | Straps or bars stop boards and tall loads toppling
+      - restraint!: Load restraint | Straps or bars stop boards and tall loads toppling
     monthly:
       - plates: Castor plates and axle clips | Every bolt and clip is tight
       - treads: Wheel treads | No flats, splits or embedded screws

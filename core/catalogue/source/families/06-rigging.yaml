@@ -65,7 +65,7 @@ types:
       - sleeves
     monthly:
       - sun!: Sun damage | Not bleached or brittle; fibres do not flake when rubbed
-      - grit: Abrasion and grit | Weave still distinct; no ground-in grit or set cement
+      - grit!: Abrasion and grit | Weave still distinct; no ground-in grit or set cement
       - storage, records
   round-sling:
     name: Round sling
@@ -81,7 +81,7 @@ types:
       - sleeves
     monthly:
       - length!: Length against the label | Matches within the maker's tolerance; any overload tell-tale is showing as new
-      - bearing: Bearing points | Not glazed or bunched from undersized hooks
+      - bearing!: Bearing points | Not glazed or bunched from undersized hooks
       - storage, records
   fibre-rope:
     name: Fibre rope sling or tag line
@@ -142,7 +142,7 @@ types:
     monthly:
       - root!: Shank under the collar | No cracks or necking
       - gauge!: Thread fit | A gauge or new nut runs on with no slop
-      - bearing: Swivel bearing, if fitted | Smooth, with play inside the maker's limit
+      - bearing!: Swivel bearing, if fitted | Smooth, with play inside the maker's limit
       - records
   lifting-clutch:
     name: Precast lifting clutch
@@ -194,7 +194,7 @@ types:
     pre_use:
       - tag | Crane 219-2
       - beam!: Host beam | Approved for the load, with a flange inside the clamp's range
-      - jaws!: Jaws or trolley wheels | Undistorted and fully seated on both flange edges | 1926.251(a)(1)
+      - jaws!: Jaws or trolley wheels | Uncracked, unbent and fully seated on both flange edges | 1926.251(a)(1)
       - screw!: Adjusting screw | Straight, tightened and locked
       - pull!: Line of pull | Within the angle that the maker allows; a trolley has end stops
     monthly:
@@ -230,7 +230,7 @@ types:
       - balance!: Balance | Hangs level, with top slings at the designed angle
     monthly:
       - straightness!: Straightness by string line | Bow is within the maker's limit in both planes
-      - sections: Inside telescopic sections | Drained, with no rust scale or oval holes
+      - sections!: Inside telescopic sections | Drained, with no rust scale or oval holes
       - frame, proof, records
   lifting-magnet:
     name: Lifting magnet
@@ -305,12 +305,13 @@ types:
       - gate!: Basket gate | Opens inwards and latches by itself
       - anchors!: Harness anchors | Marked and uncracked, with a harness for each rider
       - crane-ready!: Crane set for lifting people | Anti two-block stops the hoist; free fall is locked out; the hook latch is locked shut
-      - wind!: Wind and signals | Wind is within the lift plan's limit; the radio works | 1926.1431(k)(8)(i)
+      - wind!: Wind speed | Within the lift plan's limit for lifting people | 1926.1431(k)(8)(i)
+      - signals!: Contact with the crane operator | The radio is clear both ways, or a signaller stays in view
       - trial!: Unmanned trial lift | Made this shift, with test weight, to every work position | 1926.1431(h)
       - after-trial!: Crane, ground and basket after the trial | No defect or settlement; ropes seated; test weight removed | 1926.1431(h)
     monthly:
       - proof-test!: Proof test on this site | Recorded at 125 % of the rating, the US figure, and after any repair | 1926.1431(j)(1)
-      - roof: Overhead guard, if fitted | Secure, and does not block the view up
+      - roof!: Overhead guard, if fitted | Secure, and does not block the view up
       - lugs, frame, records
   load-restraints:
     name: Ratchet strap or load binder

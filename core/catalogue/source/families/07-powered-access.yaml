@@ -1,6 +1,6 @@
 family: Powered access
 shared:
-  ground!: Ground, route and wind | Firm and within the slope limit; no holes, drop-offs or trapping points overhead; wind below the plate's limit
+  ground!: Conditions where it will work | Firm and within the slope limit; no holes, drop-offs or trapping points overhead; wind below the plate's limit
   wind!: Wind | Below the maker's limit, with no storm forecast
   platform!: Platform rails and gate | Rails pinned and unbent; the gate latches; floor sound; people and load within the plate
   basket!: Basket and harness anchors | Rails, gate and mounting sound; a harness clips to a sound anchor for each person; load within the plate | 1926.453(b)(2)(v); 1926.453(b)(2)(vi)
@@ -39,7 +39,7 @@ types:
       - lower-controls, lowering
       - pothole-guards!: Pothole guards | Drop fully on both sides as the platform rises
       - upper-controls, tilt-alarm
-      - descent-alarm: Descent alarm and horn | Both sound; any pause before the arms close works
+      - descent-alarm!: Warning sounders | The descent alarm and horn both sound; any pause before the arms close works
       - drive
     monthly:
       - hours, battery-bank
@@ -101,7 +101,8 @@ types:
     aliases: towable boom lift, towable cherry picker, trailer mount, Niftylift, MEWP, EWP
     pre_use:
       - ground, power-lines
-      - drawbar!: Drawbar, handbrake and tyres | Handbrake on and holding; unhitched if the maker requires; coupling, breakaway cable and tyres sound | OSH 194-27
+      - drawbar!: Drawbar and handbrake | Handbrake on and holding; unhitched if the maker requires; coupling and breakaway cable sound | OSH 194-27
+      - wheels
       - power-unit, hydraulics
       - jacks!: Four jacks | On pads, with the wheels off the ground and the chassis level | 1926.453(b)(2)(vii)
       - clamp!: Boom travel clamp | Released for work, and locks the boom down for towing | 1926.453(b)(2)(xii)
@@ -158,7 +159,7 @@ types:
       - platform | 1926.451(g)(4)
       - extensions!: Deck extensions and mast guards | Extensions locked and boarded; mesh guards surround the mast
       - loading!: Load spread | Within the load chart, with no materials on the extensions | 1926.451(f)(1)
-      - supply!: Supply cable or engine | Cable hangs freely and is uncut, or the engine has no leaks
+      - supply!: Supply cable or engine | Cable hangs freely and is uncut, or the engine has no leaks | 1926.404(b)(1)(iii)(C); OSH 352
       - emergency-stop
       - travel!: Trial climb | On a short climb the warning sounds and brakes hold; limit and gate switches stop it
       - lowering

@@ -12,14 +12,14 @@ shared:
   access!: Way up | Ladder or stair is fixed and clear; gates and hatches close | 1926.451(e)(1)
   decking!: Working deck | Fully boarded and held down, with no splits, traps or wide gaps | 1926.451(f)(3); 1926.451(b); WAHR 13
   guardrails!: Top and middle rails | Fixed along every open side and end | 1926.451(f)(3); 1926.451(g)(4); OSH 567; WAHR 13
-  toeboards: Toeboards and brick guards | Fixed wherever something could fall on people below | 1926.451(h)(4)
+  toeboards!: Toeboards and brick guards | Fixed wherever something could fall on people below | 1926.451(h)(4)
   loading!: Load on the deck | Within the posted class, with no ice, snow or build-up of debris | 1926.451(f)(1); 1926.451(f)(8); 1926.451(f)(13)
   clearance:
     - power-lines | 1926.451(f)(6)
   working-lift: [ties, access, decking, guardrails, toeboards, loading, clearance]
   design!: Match to the design | Height, bays, ties and any sheeting are as drawn or as the maker's guide shows
   rail-height!: Top rail height, by tape | At its lowest, at least 950 mm in GB, 38 in in the US, or 85 cm on a non-frame scaffold in Japan | OSH 563; WAHR Sch. 2 para 3(a); 1926.451(g)(4)(ii)
-  gaps: Gaps between rails and between boards | Rails at most 470 mm apart in GB; boards at most 1 in apart in the US, or 3 cm in Japan | WAHR Sch. 2 para 3(c); 1926.451(b)(1); OSH 563
+  gaps!: Gaps between rails and between boards | Rails at most 470 mm apart in GB; boards at most 1 in apart in the US, or 3 cm in Japan | WAHR Sch. 2 para 3(c); 1926.451(b)(1); OSH 563
   reports: Inspection reports | A named inspector recorded a full check after each storm, earthquake or change, and weekly in GB | OSH 567; WAHR 12(7)
   anchors!: Tie anchors | Tight in sound masonry, with pull tests recorded
   sheeting: Netting and sheeting, if fitted | Tied at every point, untorn and not holding debris
@@ -54,7 +54,7 @@ types:
       - ladder-wires
     monthly:
       - ladder-label, ladder-material
-      - hinges!: Top hinges | Open smoothly with no side play; every rivet and bolt is tight
+      - hinges!: Top hinges | No side play; every rivet and bolt is tight
       - braces!: Rear and tread braces | Straight and fixed at both ends
   straight-ladder:
     name: Straight ladder
@@ -234,10 +234,10 @@ types:
     category: material
     aliases: podium, podium steps, hop-up, work stand, portable work stand, tachiuma
     pre_use:
-      - leg-locks!: Folding leg locks | Each clicks fully home; telescopic legs are set level
+      - leg-locks!: Folding leg locks | Each clicks fully home; telescopic legs are set level | 1926.451(f)(3)
       - feet!: Feet or castors | All present and on a firm floor; castors locked
       - top!: Standing surface | Latched, uncracked and not slippery | WAHR 13
-      - gate!: Cage and gate, if fitted | Rails locked; the gate latches
+      - gate!: Cage and gate, if fitted | Rails locked; the gate latches | OSH 567
       - rungs
     monthly:
       - ladder-label
@@ -253,7 +253,7 @@ types:
       - pins!: Height pins | The maker's pins, at the same height on every trestle
       - spacing!: Trestle spacing | Within the boards' span, with no long overhang to tip
       - access, decking
-      - rails!: Handrail kit | Fitted wherever a fall could injure | WAHR 13
+      - rails!: Handrail kit | Fitted wherever a fall could injure | WAHR 13; 1926.451(f)(3); OSH 567
       - loading, clearance
     monthly:
       - holes!: Pin holes | Round and untorn
@@ -282,7 +282,7 @@ types:
       - walkway!: Walking surface | Whole, clear and not slippery, with no trip at either end | WAHR 13
       - cleats!: Cleats, if steep | All present and firmly fixed | OSH 552
       - side-rails!: Side rails | Top and middle rails are firm along each open side | OSH 552; WAHR 13
-      - edge-boards: Edge boards | Fixed wherever something could fall on people below
+      - edge-boards!: Edge boards | Fixed wherever something could fall on people below
     monthly:
       - slope!: Slope | N/A if stepped. Japan allows up to 30 degrees, and needs cleats above 15 | = degrees 0..30 | OSH 552
       - sag!: Main beams | No sag, cracks or rot

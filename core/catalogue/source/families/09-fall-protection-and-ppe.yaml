@@ -180,7 +180,7 @@ types:
       - traffic!: Loads on the cover | Nothing is stored on it; plant is kept off unless it is rated for that
     monthly:
       - strength!: Strength for present traffic | Rated for at least twice the heaviest load, the US figure | 1926.502(i)(2)
-      - swelling!: Water damage | No swelling, peeling layers or rust
+      - swelling!: Water damage | None that softens or thins it, such as peeling layers or deep rust
       - edge!: Edge of the opening | Not spalled or enlarged. Lift the cover only inside a guardrail or while clipped on
       - trip: Trip edge | Bevelled, or marked in a bright colour
   soft-landing-system:
@@ -332,7 +332,8 @@ types:
       - helmet!: Climbing helmet | Uncracked, with its chin strap fastened | OSH 539-9
       - descender!: Descender and ascenders | Threaded correctly, and hold body weight when tried at floor level, away from the edge | OSH 539-9
       - backup!: Back-up device | On the safety rope, the right way up, and locks on a sharp pull | OSH 539-9; 1926.502(d)(21)
-      - tethers!: Tool tethers | Every tool is tied on, and the ground below is fenced off
+      - tethers!: Tool tethers | Every tool is tied on
+      - drop-zone!: Ground below the ropes | Fenced off, so that nobody can walk under the work
       - rescue!: Rescue kit | Rigged or at hand, with a second trained person
     monthly:
       - fibres

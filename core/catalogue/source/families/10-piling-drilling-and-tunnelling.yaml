@@ -73,7 +73,7 @@ types:
       - services
       - reaction!: Reaction piles or stand | Firm and not lifting; the stand carries its full ballast
       - clamps!: Reaction clamps | Each grips its pile fully
-      - chuck!: Chuck jaws | Teeth clean and sharp; bolts tight
+      - chuck!: Chuck jaws | Teeth are sharp enough to grip the pile; bolts tight
       - attachment-hoses, diesel, remote
       - interlock!: Clamp and chuck interlock | In the maker's test, the clamps and the chuck cannot both be opened at once
       - emergency-stop
@@ -96,7 +96,7 @@ types:
       - plant-signals, emergency-stop, winches, plant-on-tracks
     monthly:
       - rig-monthly, rope-limits, slew-ring
-      - rotary-head!: Rotary head | Oil at level; drive keys and slide pads within limits; bolts tight | OSH 168
+      - rotary-head!: Rotary head | Bolts tight; drive keys and slide pads within the maker's limits. Top up low gear oil | OSH 168
       - inclinometer!: Mast inclinometer | Agrees with a level; the tilt alarm sounds
       - kelly-wear!: Kelly bar or auger couplings | Cleaned and seen close up, drive keys, stops and the rope swivel are uncracked and within limits | OSH 168
       - plant-cab
@@ -159,7 +159,7 @@ types:
       - diesel-monthly, tracks-monthly
       - carriage: Carriage rack and rollers | Teeth whole; play within limits
       - saver-sub: Saver sub and pull swivel | Threads within the gauge; the swivel turns freely
-      - mud-pump!: Mud pump | No leaks; its relief valve opens at the set pressure
+      - mud-pump!: Mud pump relief valve | Opens at the set pressure
       - bonding!: Strike protection | Earth stake, leads and any mats are unbroken; insulating boots and gloves are sound
       - hydraulics-monthly, controls-monthly
   impact-mole:

@@ -71,8 +71,8 @@ types:
     aliases: mixer truck, ready-mix truck, transit mixer, truck mixer, mixer wagon, cement truck, agitator, agitator truck, agi, namakon car
     pre_use:
       - truck-cold
-      - chutes!: Chutes | Swing lock holds; extensions are clean and clamped for travel
-      - ladder!: Hopper ladder and guard | Firm and clean; the drum mouth and rollers are guarded
+      - chutes!: Chutes | Swing lock holds; extensions are clamped for travel, with no loose concrete to fall off
+      - ladder!: Hopper ladder and guard | Firmly fixed; the drum mouth and rollers are guarded
       - water: Wash water tank | Filled, with a sound hose. Vent a pressurised tank before opening it or driving
       - truck-kit
       - drum!: Drum drive | Turns both ways and stops from each control, with no leaks | OSH 151-75
@@ -81,7 +81,7 @@ types:
       - rollers: Drum rollers and track | Seen with the drum locked off, they are greased, with no flats or cracks
       - build-up: Build-up and blades | Seen from outside with the drum locked off, no heavy set concrete or loose blades
       - pedestals!: Drum pedestals and gearbox | Bolts tight; no cracks; the drum lock works
-      - hatch!: Drum hatch | Every bolt is in and tight, with no grout weeping round it
+      - hatch!: Drum hatch | Every bolt is in and tight
       - tank!: Water tank, if pressurised | No dents, deep rust or weld repairs; its relief valve is free
       - truck-monthly
   portable-mixer:
@@ -119,7 +119,7 @@ types:
       - skip-rope!: Skip rope and brake, if fitted | With the skip pinned, the rope has no kinks or broken wires; in use, the brake holds a full skip
       - rails!: Platform rails and ladders | All in place and bolted tight, with no rusted-through gratings
       - scales: Weigh scales | Zero when empty; calibration in date
-      - washout!: Washout pit | Fenced and not overflowing
+      - washout: Washout pit | Fenced and not overflowing
       - isolator, frame, wiring
   silo:
     name: Cement or mortar silo
@@ -137,7 +137,7 @@ types:
       - filter!: Vent filter | Elements clean and whole; the cleaning pulse works
       - valve-lift!: Relief valve, lifted by hand | With no delivery under way and the silo vented, it moves freely and reseats
       - ladder!: Ladder and roof rails | Fixed tight and free of deep rust
-      - hatches!: Entry hatches | Clamped and locked, with their warning signs. Never go inside
+      - hatches!: Entry hatches | Clamped and locked. Never go inside
       - frame, isolator
   concrete-bucket:
     name: Concrete bucket
@@ -151,7 +151,7 @@ types:
       - loose!: Set concrete on the outside | None that could fall during a lift
     monthly:
       - bail-wear!: Wear at the lifting eye and pivots | Cleaned of concrete, the eye, pins and holes are within the maker's limit
-      - springs!: Gate springs and linkage | Greased, unbroken and closing firmly
+      - springs!: Gate springs and linkage | Unbroken, and close the gate firmly
       - cone: Cone and base ring | Not worn through or crushed
       - frame, examination
   concrete-vibrator:
@@ -211,7 +211,8 @@ types:
       - pipeline!: Pipes and clamps | Every clamp pinned; the line is supported and tied; no dents, bulges or weeping joints | 1926.702(e)
       - air-hose | 1926.702(e)
       - nozzle!: Nozzle and its ring | With the air off and no pressure in the line, it is clamped tight and its holes are clear
-      - accelerator!: Accelerator line | No leaks; eyewash is at hand
+      - accelerator!: Accelerator line | No leaks or loose joints
+      - eyewash: Eyewash | At hand and in date
       - bonding!: Hose earthing, if dry mix | Bonded to drain static
       - guards, small-engine, cord, earth-leakage
       - arm!: Spraying arm, if fitted | Pins secure; no leaks; holds its position

@@ -192,7 +192,7 @@ types:
       - wheels
       - rotor: Rotor teeth | Locked off and at rest, all present and tight
       - hood!: Mixing hood and flaps | Whole, and low enough to stop thrown stones
-      - binder!: Binder hoses and hatches | Sealed, with no lime or cement escaping; eyewash on board
+      - binder!: Binder hoses and hatches | Sealed, with no lime or cement escaping. Keep eyewash on board
       - hydraulics, power-unit, rops, view, seat-belt, lights, horn, emergency-stop, steering, brakes
     monthly:
       - diesel-monthly, wheels-monthly, rops-mounts
@@ -243,7 +243,7 @@ types:
       - truck-cold
       - brushes: Brushes and suction nozzle | Free of wire and banding; they lift and stay up for travel
       - suction-hose: Suction trunk and wander hose | Unsplit, clear and clamped for travel
-      - hopper!: Hopper door and prop | Door locks shut; the prop is unbent and has its lock. Never go under a raised body without it | 1926.601(b)(10)
+      - hopper!: Hopper door | Door locks shut. Never go under a raised body without its prop locked in | 1926.601(b)(10)
       - hydraulics | OSH 151-75
       - truck-kit, truck-running, sprinklers
     monthly:
@@ -260,7 +260,7 @@ types:
       - blade-guard!: Blade guard | Down and latched; the spare shaft end is covered | 1926.300(b)
       - guards, small-engine, cord, earth-leakage
       - depth!: Depth control | The blade lifts clear of the slab and stays up
-      - brake!: Parking brake, if fitted | The saw does not roll when it is left
+      - brake: Parking brake, if fitted | The saw does not roll when it is left
       - water!: Water feed | Reaches both sides of the blade | 1926.1153
       - engine-stop
     monthly:
@@ -279,7 +279,7 @@ types:
       - extinguisher!: Extinguisher, if heated or solvent-based | Powder or foam, charged and within reach
       - beads: Bead dispenser | Feeds evenly; spilt beads are swept up
       - shoe!: Gun or shoe | Aimed at the ground, it shuts off when released; an airless gun has its tip guard and trigger lock | 1926.302(b)
-      - brake!: Wheel brake | Holds the machine still
+      - brake: Wheel brake | Holds the machine still
       - engine-stop
     monthly:
       - relief!: Pressure release | Drops the system to zero

@@ -34,7 +34,7 @@ types:
     aliases: petrol generator, gas generator, inverter generator, suitcase generator, genny
     pre_use:
       - fumes!: Exhaust position | Outdoors and well away from doors, vents and trenches, as its fumes can kill unnoticed
-      - dry!: Standing place | Level, dry and sheltered from rain; spare fuel is kept away
+      - dry!: Standing place | Level, and out of rain and puddles; spare fuel is kept away
       - fuel-leaks
       - oil: Engine oil | At the mark
       - outlets!: Outlets | Uncracked and unscorched, and grip a plug firmly | 1926.404(b)(1)(iii)(C); OSH 352
@@ -184,7 +184,7 @@ types:
     monthly:
       - seals: Lamp seals | No water or dust inside
       - coverage: Light on routes and stairs | Reaches all of today's routes, with no dark patches or failed lamps
-      - emergency!: Emergency lamps, if fitted | Stay lit with the supply off
+      - emergency: Emergency lamps, if fitted | Stay lit with the supply off
       - electrical-test
   water-pump:
     name: Engine-driven water pump
@@ -328,7 +328,7 @@ types:
       - shell!: Tank and pipework | Of an approved kind, with no dents, drips or stains | 1926.152(a)(1)
       - bund: Bund | Empty of fuel and rainwater
       - nozzle!: Hose and nozzle | Uncracked; the nozzle closes by itself and stows inside the bund | 1926.152(g)(4)
-      - ignition!: Ignition sources | None nearby; no-smoking signs are up
+      - ignition!: Ignition sources | No smoking, flame or hot work nearby
       - extinguisher!: Fire extinguisher | Rated for fuel fires, charged and close by | 1926.152(g)(11)
       - spill-kit: Spill kit | Close by, with unused absorbents and a drain cover
       - towing

@@ -57,7 +57,7 @@ types:
       - fire-watch, dry
       - exhaust!: Welder's exhaust | In open air, away from the work, trenches and gas cylinders
       - diesel, guards, earth, leads, holder, return, screens, fume, vrd
-      - auxiliary!: Auxiliary sockets | Undamaged; their earth-leakage breaker trips on test | OSH 352
+      - auxiliary!: Auxiliary sockets | Undamaged; their earth-leakage breaker trips on test | OSH 352; 1926.404(b)(1)(iii)(C)
       - engine-stop
     monthly:
       - diesel-monthly, terminals
@@ -147,5 +147,5 @@ types:
     monthly:
       - separation!: Stored oxygen and fuel gas | 20 ft apart or split by a 5 ft half-hour fire barrier, the US rule | 1926.350(a)(10)
       - empties: Empty cylinders | Marked, shut and kept apart from full ones | OSH 263
-      - cage!: Cylinder store | Ventilated, locked and signed, away from drains and cellars
+      - cage!: Cylinder store | Ventilated, and away from drains, cellars and flames
       - test-date: Cylinder test date | The date on the collar or shoulder has not passed

@@ -1,6 +1,6 @@
 family: Power and hand tools
 shared:
-  casing!: Tool casing | Uncracked, with clear, dry vents; if mains powered, earthed or marked as double-insulated | 1926.300(a); 1926.302(a)(1)
+  casing!: Tool casing | No crack or hole that opens the inside; dry; if mains powered, earthed or marked as double-insulated | 1926.300(a); 1926.302(a)(1)
   electric: [casing, cord-or-battery]
   trigger!: Trigger | Moves freely and is not taped on; the tool stops on release, or at one touch if it has a lock-on | 1926.300(d)
   bench-saw-switch:
@@ -96,7 +96,7 @@ types:
       - knife!: Riving knife, if fitted | Tight and in line with the blade
       - trigger!: Saw trigger | The motor cuts out on release; the trigger cannot be locked on and is not taped | 1926.300(d)
     monthly:
-      - spring!: Guard spring and pivot | Clean of resin, with a strong return
+      - spring!: Guard spring and pivot | The spring is strong, and no resin or dust slows the guard
       - brake!: Blade brake, if fitted | Stops the blade in the maker's time
       - spindle, tool-monthly
   table-saw:
@@ -153,7 +153,8 @@ types:
     category: machine
     aliases: wall saw, wire saw, diamond wire saw, track-mounted saw
     pre_use:
-      - piece!: Piece being cut | Propped or slung; services are dead; both sides are fenced off
+      - services!: Services in the cut | Scanned for, and any found are confirmed dead
+      - piece!: Piece being cut | Propped or slung, and fenced off on both sides
       - track!: Track or pulley anchors | Tight in sound concrete; end stops fitted
       - cutter!: Blade or diamond wire | No cracks, lost segments, broken strands or worn joints
       - guards!: Blade hood or wire guards | Fixed over the whole run, with nobody in line with the cut | 1926.300(b)
@@ -225,7 +226,7 @@ types:
       - engine-stop
     monthly:
       - bar: Guide bar | Straight, with even rails and a free nose sprocket
-      - band!: Brake band and drive sprocket | Clean, and within wear limits
+      - band!: Brake band and drive sprocket | Within the maker's wear limits, with no oil on the band
       - av-mounts, small-engine-service
   brush-cutter:
     name: Brush cutter
@@ -256,7 +257,7 @@ types:
       - trigger
     monthly:
       - run-out: Chuck run-out | A straight bit turns without wobble
-      - charger!: Charger and spare packs | Lead sound; contacts clean; no swollen packs
+      - charger: Charger and spare packs | Lead sound; contacts clean; no swollen packs
       - tool-monthly
   rotary-hammer:
     name: Rotary hammer
@@ -293,7 +294,8 @@ types:
     category: machine
     aliases: coring rig, diamond drill, core driller, core cutter
     pre_use:
-      - far-side!: Far side of the hole | Scanned for services; the core cannot fall on anyone
+      - services!: Services in the wall or slab | Cables, pipes and tendons are scanned for and marked, clear of every hole
+      - far-side!: Far side of the hole | Fenced off or covered, so that the core cannot fall on anyone
       - electric
       - stand!: Drill stand | Anchored tight, or the vacuum gauge is in its safe zone
       - barrel!: Core barrel | Round and tight, with every segment
@@ -327,7 +329,7 @@ types:
     pre_use:
       - services!: Services in the ground or slab | Located and marked
       - casing, drive, hose-valve
-      - steel!: Point or chisel | No cracks, chips or mushroomed shank
+      - steel!: Point or chisel | No cracks, chips or mushroomed shank | 1926.800(q)(1)
       - retainer!: Tool retainer | Latches, so that the steel cannot fly out | 1926.302(b)
       - handles: Sprung handles | Tight, with their grips on; they move freely on their springs
       - silencer: Silencer, if fitted | Whole and clamped on
@@ -373,7 +375,7 @@ types:
     category: machine
     aliases: concrete grinder, scarifier, scabbler, floor planer, floor polisher
     pre_use:
-      - floor!: Floor surface | Free of bolts and nails that could catch the head
+      - floor: Floor surface | Free of bolts and nails that could catch the head
       - casing, cord, small-engine
       - tooling!: Grinding segments or cutters | With the power off, they are locked in and uncracked
       - skirt!: Shroud and skirt | Whole, and touching the floor all round | 1926.300(b)
@@ -480,7 +482,7 @@ types:
     aliases: hot air gun, hot air welder, membrane welder, Leister
     pre_use:
       - electric
-      - nozzle!: Nozzle and heat shield | Tight and unblocked
+      - nozzle: Nozzle and heat shield | Tight and unblocked
       - rest!: Resting place | A stand or surface that will not burn; an extinguisher is close by
       - fan!: Blower | Runs whenever the heat is on
       - setting: Heat control | Changes the temperature and switches off fully

@@ -39,7 +39,7 @@ types:
       - lifting!: Panel lifting hooks and points | Rated, uncracked and locking
       - threads!: Tie rod threads and wing nuts | No stripped, stretched or cracked threads; nuts run on by hand
       - faces: Form faces | Clean, with nails drawn
-      - stored!: Stored panels | Laid flat or racked against the wind
+      - stored: Stored panels | Laid flat or racked against the wind
   slab-formwork:
     name: Slab or table formwork
     category: material
@@ -66,7 +66,8 @@ types:
       - drawings
       - strength!: Concrete strength at the anchors | Confirmed as enough before loading or climbing
       - shoes!: Anchors and climbing shoes | Bolts fully home; every safety pin is in
-      - wind!: Wind ties and wind speed | Ties tight; wind is below the limit for the operation
+      - wind!: Wind speed | Below the maker's limit for today's operation
+      - wind-ties!: Wind ties | Every one is fitted and tight
       - decks!: Decks, flaps and screens | Closed to the wall and railed, with nothing loose | 1926.451(f)(3); WAHR 13
       - rams!: Climbing rams, if fitted | No leaks; pawls engage; on a climb, all move together
       - escape!: Ladders and hatches | Give a clear way off every level
@@ -89,7 +90,7 @@ types:
       - lacing!: Lacing and stacked props | Laced both ways as drawn; any tiers are in line, spliced and braced | 1926.703(b)(8); OSH 242; OSH 244
       - shoring-watch
     monthly:
-      - collars!: Collars and threads | Uncracked, and turn freely
+      - collars!: Collars and threads | Uncracked, with no stripped threads
       - plates!: End plates | Flat, with sound welds
       - extension!: Extension against the load table | Each prop's length still allows its load
       - joined!: Joined and tall props | In Japan, at most 2 are joined, by 4 bolts or a fitting; above 3.5 m they are laced both ways every 2 m | OSH 242
@@ -165,6 +166,7 @@ types:
     pre_use:
       - dig
       - batter!: Slopes and benches | Cut to the planned angle, with no undercut | 1926.651(k)(1)
+      - undermining!: Nearby walls, poles and trees | None is undermined, leaning or newly cracked | 1926.651(k)(1)
       - loose!: Loose rock and lumps | None on the faces above the work | 1926.651(k)(1)
     monthly:
       - angle!: Steepest slope | No steeper than the design for this soil | = degrees
@@ -198,7 +200,7 @@ types:
       - surface: Top face | Free of mud, ice and oil
     monthly:
       - rot!: Timbers or core | Firm when probed, with no rot or peeling layers
-      - bolts!: Through bolts | Tight and recessed
+      - bolts: Through bolts | Tight and recessed
       - handles!: Lifting points or handles | Unfrayed and secure
       - underside!: Underside | No hidden cracks or gouges
   debris-chute:
@@ -338,7 +340,7 @@ types:
       - signs: Hazard signs | Readable from outside, and match what is kept
     monthly:
       - inventory: Inventory and safety data sheets | Match what is inside
-      - quantity!: Quantity held | Within the store's rating and any permit
+      - quantity: Quantity held | Within the store's rating and any permit
       - expiry: Expired products | None kept
       - shelves: Shelves | Firm and uncorroded, with liquids stored low
   storage-container:

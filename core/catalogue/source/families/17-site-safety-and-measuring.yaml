@@ -1,6 +1,6 @@
 family: Site safety and measuring
 shared:
-  in-place!: Position and access | At its marked place, in plain view, with nothing in the way
+  in-place: Position and access | At its marked place, in plain view, with nothing in the way
   calibration: Calibration certificate | In date, with no drop or repair since
   tripod: Tripod or mount | Clamps tight, on firm ground out of the way of plant
   battery: Battery charge | Enough for the shift, with clean contacts
@@ -20,7 +20,7 @@ types:
     monthly:
       - in-place | 1910.157(e)(2); 1910.157(c)(1)
       - charge!: Charge, by gauge or weight | In the green, or at the weight on the label; seal unbroken | 1910.157(e)(2); 1910.157(c)(4)
-      - body!: Body, base and handle | No dents, rust, leaks or bent lever; nozzle clear | 1910.157(e)(2); 1926.150(c)(1)(viii)
+      - body!: Body, base and handle | No dents, deep rust, leaks or bent lever; nozzle clear | 1910.157(e)(2); 1926.150(c)(1)(viii)
       - frost!: Frost protection | A water or foam type is kept from freezing | 1926.150(c)(1)(v)
       - distance: Walk to an extinguisher | Within 100 ft of any work, and 50 ft of more than 5 gal of flammable liquid, the US limits | 1926.150(c)(1)(i); 1926.150(c)(1)(vi)
       - service: Service label | Maintained within a year, the US interval; the pressure test is in date | 1910.157(e)(3); 1910.157(f)(2); CDM 32(3)
@@ -29,15 +29,15 @@ types:
     category: machine
     aliases: fire alarm, evacuation alarm, call point, smoke detector, site siren, air horn
     pre_use:
-      - call-points!: Call points | In place on each escape route, and easy to reach
+      - call-points: Call points | In place on each escape route, and easy to reach
       - panel!: Base station | Shows no fault or lost unit
-      - detectors!: Detector heads | Uncovered, unless a permit is open
-      - power!: Alarm batteries | No unit shows or sounds a low-battery warning
+      - detectors: Detector heads | Uncovered, unless a permit is open
+      - power: Alarm batteries | No unit shows or sounds a low-battery warning
       - notice: Fire action notice | Shows the present routes and assembly point
     monthly:
       - sounding!: Sounding test | One call point sets off every sounder
-      - audibility!: Audibility | Heard in each work area over the noise
-      - coverage!: Coverage | Extended to every new floor and area
+      - audibility: Audibility | Heard in each work area over the noise
+      - coverage: Coverage | Extended to every new floor and area
       - log: Test log | Shows each routine test, with a different call point used in turn
   first-aid-kit:
     name: First aid kit
@@ -65,7 +65,7 @@ types:
       - case: Unit and cabinet | Undamaged and dry; opens without a search for a key
       - kit: Rescue pack | Shears, razor, gloves and face shield are present
     monthly:
-      - pad-date!: Pad expiry date | Later than the next check, spares too
+      - pad-date: Pad expiry date | Later than the next check, spares too
       - battery-date!: Battery date | Within its life
       - self-test!: Self-test | Passes, with clear voice prompts
       - temperature: Cabinet temperature | Within the maker's range; any heater works
@@ -110,7 +110,7 @@ types:
       - bracket!: Bracket | Lets the buoy lift straight off
       - grab-line: Grab line and reflective tape | Fixed all round
     monthly:
-      - length!: Line length | US minimum is 90 ft | = ft 90.. | 1926.106(c)
+      - length: Line length | US minimum is 90 ft | = ft 90.. | 1926.106(c)
       - spacing: Distance to the next buoy | US limit is 200 ft; N/A if one covers the site | = ft 0..200 | 1926.106(c)
       - rot!: Line strength | Not faded, brittle or chafed
       - light: Buoy light, if fitted | Lights when tested, and its battery is in date
@@ -119,7 +119,7 @@ types:
     category: machine
     aliases: safety boat, rescue boat, skiff, work boat, dinghy, pontoon
     pre_use:
-      - hull!: Hull and bung | No holes or soft tubes; bung in; bilge dry
+      - hull!: Hull and bung | No holes or soft tubes; bung in; no water is coming aboard
       - fuel-leaks
       - fuel: Fuel level | Enough for the shift, with a reserve
       - outboard!: Outboard and propeller | Seen with the engine off, it is clamped tight and the blades are whole
@@ -178,13 +178,13 @@ types:
     category: material
     aliases: fence, fencing, temporary fence, fence panels, hoarding, Heras, ATF, site gate, karigakoi
     pre_use:
-      - gaps!: Fence line | Unbroken, with no gap that a child could get through
-      - couplers!: Panel couplers or fixings | All in place and tight
+      - gaps: Fence line | Unbroken, with no gap that a child could get through
+      - couplers: Panel couplers or fixings | All in place and tight
       - stays!: Feet, stays and ballast | In place and upright; no added sheeting beyond the design
       - public: Public side | No sharp ends or feet to trip on
       - gates!: Gates | Swing under control, hold open and lock
     monthly:
-      - posts!: Posts at ground level | No rot, rust or movement when pushed
+      - posts!: Posts at ground level | No rot or deep rust, and no movement when pushed
       - climbing: Climbing aids | Nothing is stacked against either side
       - signs: Signs and lamps | Readable and working
       - wind!: Wind design | Still right for the height and exposure
@@ -209,7 +209,7 @@ types:
     aliases: road signs, cones, traffic cones, witches hats, color cone, delineators, safety signs
     pre_use:
       - layout!: Sign layout | In the order and at the distances on the traffic plan
-      - faces!: Sign faces | Clean, upright and not hidden by plant or branches
+      - faces: Sign faces | Clean, upright and not hidden by plant or branches
       - sandbags: Sign ballast | Sandbags are on every frame
       - taper!: Cone taper | Complete and evenly spaced
       - footway!: Pedestrian route | Signed, continuous and free of trips
@@ -240,7 +240,7 @@ types:
     pre_use:
       - tripod, battery
       - window: Laser window | Clean and uncracked
-      - beam!: Beam path | Not at eye level; the class label and any warning sign are shown
+      - beam: Beam path | Not at eye level; the class label and any warning sign are shown
       - levelling: Self-levelling | Settles, and warns when knocked
       - benchmark: Benchmark check | The receiver agrees with a known level
     monthly:
@@ -327,7 +327,7 @@ types:
     category: material
     aliases: site office, job trailer, welfare unit, Portakabin, site shed, site hut, donga, prefab, unit house
     pre_use:
-      - steps!: Cabin steps and handrails | Firm, lit and not slippery
+      - steps: Cabin steps and handrails | Firm, lit and not slippery
       - exits!: Exits | Clear, and open from inside without a key
       - heaters!: Heaters and cookers | Nothing is draped on or stored against them; no smell of gas
       - sockets!: Sockets and chargers | Not overloaded or scorched
@@ -361,7 +361,7 @@ types:
     pre_use:
       - stable!: Stability | Stands firm or is fixed down, with room to work around it | PUWER 20
       - damage!: Damage and loose parts | No cracks, missing bolts or makeshift repairs | 1926.20(b)(2)
-      - supply!: Power supply | Cables, hoses and any fuel lines are undamaged, with no leaks
+      - supply!: Power supply | Cables, hoses and any fuel lines are undamaged, with no leaks | 1926.404(b)(1)(iii)(C); OSH 352
       - levels: Fluid levels | Any oil, coolant or other fluid is between its marks
       - guards | PUWER 11(3); 1926.300(b)
       - controls!: Controls | Clearly marked, and each does what it says | PUWER 17(1)
