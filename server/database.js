@@ -50,6 +50,10 @@ function sqliteDialect(file) {
   sqlite.pragma('journal_mode = WAL');
   // Without FULL, a commit that was acknowledged can be lost in a power cut.
   sqlite.pragma('synchronous = FULL');
+  // 4 MB. The system's own cache holds the rest.
+  sqlite.pragma('cache_size = -4000');
+  // Submits rewrite the same index pages, so a longer log (40 MB) is copied back far less often.
+  sqlite.pragma('wal_autocheckpoint = 10000');
   return new SqliteDialect({ database: forKysely(sqlite) });
 }
 
@@ -57,7 +61,10 @@ function sqliteDialect(file) {
 class NamingClient extends pg.Client {
   query(text, ...rest) {
     const name = statementNameOf(text);
-    return super.query(name ? { name, text } : text, ...rest);
+    if (!name) return super.query(text, ...rest);
+    // Given {name, text}, the driver would copy it by its property descriptors, which is slow.
+    const query = Object.assign(new pg.Query(text, ...rest), { name });
+    return new Promise((resolve, reject) => super.query(query.on('end', resolve).on('error', reject)));
   }
 }
 

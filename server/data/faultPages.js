@@ -6,11 +6,14 @@ import { FAULT_STATUS_NAMES } from '@eqi/core/words';
 import { sql } from 'kysely';
 import { loadFaults } from './faults.js';
 import { newestFirst, toPage } from './paging.js';
+import { equalsUnindexed } from './rows.js';
 
 const anySibling = (condition) =>
   sql`exists (select 1 from reports as sibling where sibling.fault_id = reports.fault_id and ${condition})`;
 
-const STOPS_USE = anySibling(sql`sibling.state = 'open' and sibling.severity = 'stop_use'`);
+const STOPS_USE = anySibling(
+  sql`${equalsUnindexed('sibling.state', 'open')} and sibling.severity = 'stop_use'`,
+);
 
 const isListedAt = (site, table) =>
   sql`(${sql.ref(`${table}.site_id`)} = ${site.id}

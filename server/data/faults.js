@@ -3,10 +3,8 @@ import { MAX_PHOTOS } from '@eqi/core/limits';
 import { sql } from 'kysely';
 import { listClosures, listCorrections } from './corrections.js';
 import { listPhotos } from './photos.js';
-import { locateFault } from './reports.js';
-import { equalsUnindexed, groupBy, rowCodec } from './rows.js';
-
-const reportRows = rowCodec({ json: ['photo_ids'] });
+import { locateFault, reportRows } from './reports.js';
+import { equalsUnindexed, groupBy } from './rows.js';
 
 // Keeps each query far below the engines' limits on parameters.
 const IDS_PER_QUERY = 1000;
@@ -46,8 +44,7 @@ export function assembleFault(
     corrections: corrections.map(({ content_hash, ...correction }) => correction),
     closures,
   });
-  return {
-    ...fault,
+  return Object.assign(fault, {
     org_id: machine.org_id,
     machine: { mgmt_no: machine.mgmt_no, name: machine.name },
     machine_site_id: machine.site_id,
@@ -55,7 +52,7 @@ export function assembleFault(
       ...fault.reports.flatMap((report) => photosOf(report, 'fault', uploads.get(report.id))),
       ...corrections.flatMap((correction) => photosOf(correction, 'correction', uploads.get(correction.id))),
     ],
-  };
+  });
 }
 
 const listReports = (db, faultIds) =>

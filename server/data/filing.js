@@ -13,14 +13,15 @@ const readContext = prepared(
       item_id, item_text, reported_at
     from machines
     left join sites on sites.id = ${site_id} and sites.org_id = machines.org_id
-    left join reports on reports.machine_id = machines.id and state = 'open'
+    left join (select item_id, item_text, min(reported_at) as reported_at from reports
+      where machine_id = ${machine_id} and state = 'open' group by item_id, item_text) as standing on true
     where machines.id = ${machine_id}`,
 );
 
 /**
  * In one round trip, all that filing a record needs to know: the machine, the site that the record
- * names, whether the machine was ever there, and its open reports. `seen` is set when the inspection,
- * the report, or anything that names either has already arrived.
+ * names, whether the machine was ever there, and the first open report on each item. `seen` is set
+ * when the inspection, the report, or anything that names either has already arrived.
  */
 export async function readFilingContext(db, { machine_id, site_id }, inspectionId = '', reportId = '') {
   const rows = await readContext(db, { machine_id, site_id, inspectionId, reportId });

@@ -1,4 +1,5 @@
 // What the forms read. These queries are large, and run only in a form's own process.
+import { IN_ANY_STATE } from './reports.js';
 import { rowCodec } from './rows.js';
 
 const BATCH_SIZE = 500;
@@ -26,6 +27,7 @@ const faultIdsOf = (db, { siteId, start, end }) =>
     .leftJoin('inspections', 'inspections.id', 'reports.inspection_id')
     .leftJoin('corrections', 'corrections.fault_id', 'reports.fault_id')
     .select('reports.fault_id')
+    .where(IN_ANY_STATE)
     .where('reports.machine_id', 'in', machineIdsOf(db, siteId))
     .where((eb) => eb('reported_at', '<', end).or('performed_at', '<', end))
     .where((eb) => eb('state', '=', 'open').or('reported_at', '>=', start).or('corrected_at', '>=', start));

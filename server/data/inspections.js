@@ -1,6 +1,8 @@
-import { sql } from 'kysely';
+import { PostgresAdapter, sql } from 'kysely';
+import { groupCommit } from './groupCommit.js';
 import { newestFirst, toPage } from './paging.js';
-import { preparedInsert } from './prepared.js';
+import { prepared, preparedInsert } from './prepared.js';
+import { insertReport, reportRows } from './reports.js';
 import { equalsUnindexed, rowCodec } from './rows.js';
 
 const { toRow, all, first } = rowCodec({
@@ -62,14 +64,12 @@ export const findCounting = async (db, { site_id, period, kind, machine_id }) =>
     ),
   );
 
+export const countingAt = (query, siteId, periods) =>
+  query.where('inspections.site_id', '=', siteId).where(COUNTS).where('period', 'in', periods);
+
 export const listCounting = (db, siteId, periods) =>
   allNested(
-    summariesAt(db, siteId)
-      .where(COUNTS)
-      .where('period', 'in', periods)
-      .orderBy('period')
-      .orderBy('kind')
-      .orderBy('machine_id'),
+    countingAt(summaries(db), siteId, periods).orderBy('period').orderBy('kind').orderBy('machine_id'),
   );
 
 export async function countPending(db, siteId) {
@@ -108,6 +108,27 @@ export async function pageInspections(db, site, page) {
 const insertRow = preparedInsert('inspections');
 
 export const insertInspection = (db, record) => insertRow(db, toRow(record));
+
+const insertBothRows = prepared((db, inspection, report) =>
+  db
+    .with('inspection', (creator) => creator.insertInto('inspections').values(inspection))
+    .insertInto('reports')
+    .values(report),
+);
+
+/** Commits a new inspection and its one report, if it has one, in the way that each engine does fastest. */
+export function commitNewInspection(db, record, report) {
+  // PostgreSQL groups commits by itself, and one statement saves it three round trips.
+  if (db.getExecutor().adapter instanceof PostgresAdapter) {
+    return report
+      ? insertBothRows(db, toRow(record), reportRows.toRow(report))
+      : insertInspection(db, record);
+  }
+  return groupCommit(db, async (trx) => {
+    await insertInspection(trx, record);
+    if (report) await insertReport(trx, report);
+  });
+}
 
 export const updateInspection = (db, id, changes) =>
   db.updateTable('inspections').set(toRow(changes)).where('id', '=', id).execute();

@@ -1,7 +1,7 @@
 import { machineStatus } from '@eqi/core/faults';
 import { naturalSortKey, sortedBy } from '@eqi/core/text';
 import { sql } from 'kysely';
-import { lockRow, rowCodec } from './rows.js';
+import { lockRow, ONE_MORE_CHANGE, rowCodec } from './rows.js';
 
 const { toRow } = rowCodec({ flags: ['retired'] });
 
@@ -16,10 +16,8 @@ const machines = (db) =>
     .select(['machines.name', 'mgmt_no', 'owner', 'qr_code', 'nfc_tag_id', 'photo_id', 'created_at'])
     .select(['retired', STOPPED.as('stopped')]);
 
-const toMachine = ({ retired, stopped, ...machine }) => ({
-  ...machine,
-  status: machineStatus({ retired, stopped }),
-});
+const toMachine = ({ retired, stopped, ...machine }) =>
+  Object.assign(machine, { status: machineStatus({ retired, stopped }) });
 
 export async function findMachine(db, id) {
   const row = await machines(db).where('machines.id', '=', id).executeTakeFirst();
@@ -54,9 +52,9 @@ export const findDuplicate = (db, machine, column) =>
 export const insertMachine = (db, machine) => db.insertInto('machines').values(toRow(machine)).execute();
 
 export const updateMachine = (db, id, changes) =>
-  db.updateTable('machines').set(toRow(changes)).where('id', '=', id).execute();
+  db.updateTable('machines').set(toRow(changes)).set(ONE_MORE_CHANGE).where('id', '=', id).execute();
 
-export const lockMachine = (trx, id) => lockRow(trx, 'machines', { id }, 'name');
+export const lockMachine = (trx, id) => lockRow(trx, 'machines', { id });
 
 /** Runs `write` in a transaction, one at a time for each machine. For writes that depend on a read. */
 export const withMachineLock = (db, id, write) =>

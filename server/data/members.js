@@ -44,4 +44,4 @@ export const insertMember = (db, member) =>
 export const updateMember = (db, userId, changes) =>
   first(db.updateTable('members').set(toRow(changes)).where('user_id', '=', userId).returning(COLUMNS));
 
-export const lockMember = (trx, user_id) => lockRow(trx, 'members', { user_id }, 'display_name');
+export const lockMember = (trx, user_id) => lockRow(trx, 'members', { user_id });

@@ -12,7 +12,7 @@ export const insertOrganization = (db, organization) =>
 /** Runs `write` in a transaction, one at a time for each organisation. For admins' rare edits. */
 export const withOrganizationLock = (db, id, write) =>
   db.transaction().execute(async (trx) => {
-    await lockRow(trx, 'organizations', { id }, 'name');
+    await lockRow(trx, 'organizations', { id });
     return write(trx);
   });
 

@@ -18,14 +18,16 @@ export function rowCodec({ flags = [], json = [] }) {
   };
 }
 
+export const ONE_MORE_CHANGE = { changes: sql`changes + 1` };
+
 /**
- * Makes other transactions that lock this row wait until this one ends. SQLite has no `for update`,
- * so this sets a column that no index holds to itself; there that takes the one write lock.
+ * Makes other transactions that lock this row wait until this one ends, and counts one more in its
+ * `changes`. SQLite has no `for update`; there, this takes the one write lock.
  */
-export function lockRow(trx, table, key, idleColumn) {
+export function lockRow(trx, table, key) {
   return trx
     .updateTable(table)
-    .set((eb) => ({ [idleColumn]: eb.ref(idleColumn) }))
+    .set(ONE_MORE_CHANGE)
     .where((eb) => eb.and(key))
     .execute();
 }

@@ -3,6 +3,7 @@ import { createAccounts } from './001-accounts.js';
 import { createMachines } from './002-machines.js';
 import { createRecords } from './003-records.js';
 import { addMovedReports } from './004-moved-reports.js';
+import { speedUpRefresh } from './005-refresh.js';
 
 // A released migration never changes: add another.
 const MIGRATIONS = {
@@ -10,6 +11,7 @@ const MIGRATIONS = {
   '002-machines': createMachines,
   '003-records': createRecords,
   '004-moved-reports': addMovedReports,
+  '005-refresh': speedUpRefresh,
 };
 
 // Ids and times are text on both engines, and compare byte by byte whatever the server's locale.

@@ -21,6 +21,9 @@ const listQuery = pageQuery({
   pending: z.stringbool(),
 });
 
+// As generated code, which checks a sheet of answers several times as fast.
+const submitBody = z.compile(inspectionSchema, { strict: true });
+
 export async function inspectionRoutes(app, context) {
   const { db } = context;
   const reviewing = (body, review) => ({
@@ -38,7 +41,7 @@ export async function inspectionRoutes(app, context) {
 
   app.put(
     '/inspections/:id',
-    { config: { access: 'inspect' }, schema: { params: idParams, body: inspectionSchema } },
+    { config: { access: 'inspect' }, schema: { params: idParams, body: submitBody } },
     ({ member, params, body }) => saveInspection(context, member, params.id, body),
   );
 

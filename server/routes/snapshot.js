@@ -1,12 +1,18 @@
-import etag from '@fastify/etag';
-import { readSnapshot } from '../services/snapshot.js';
+import { createSnapshotReader } from '../services/snapshot.js';
 
 export async function snapshotRoutes(app, context) {
-  // Weak, since the same tag serves the compressed form.
-  await app.register(etag, { weak: true });
+  const readSnapshot = createSnapshotReader(context);
 
-  app.get('/sites/:id/snapshot', { config: { access: 'member', target: 'site' } }, (request, reply) => {
+  app.get('/sites/:id/snapshot', { config: { access: 'member', target: 'site' } }, async (request, reply) => {
     reply.header('date', new Date(context.clock.now()).toUTCString());
-    return readSnapshot(context, request.member, request.target);
+    const { etag, snapshot } = await readSnapshot(
+      request.member,
+      request.target,
+      request.headers['if-none-match'],
+    );
+    return reply
+      .header('etag', etag)
+      .code(snapshot ? 200 : 304)
+      .send(snapshot);
   });
 }

@@ -12,10 +12,8 @@ export const trailEntry = (event, member, at, note = null) => ({
   note,
 });
 
-export const withFaults = ({ org_id, content_hash, report_ids, ...inspection }, faults) => ({
-  ...inspection,
-  faults,
-});
+export const withFaults = ({ org_id, content_hash, report_ids, ...inspection }, faults) =>
+  Object.assign(inspection, { faults });
 
 export const showInspection = async (db, record) =>
   withFaults(record, await listInspectionFaults(db, record));

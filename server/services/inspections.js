@@ -2,9 +2,15 @@ import { isOwnInspection } from '@eqi/core/permissions';
 import { timestamp } from '../clock.js';
 import { assembleFault } from '../data/faults.js';
 import { readFilingContext } from '../data/filing.js';
-import { findCounting, findInspection, insertInspection, updateInspection } from '../data/inspections.js';
+import {
+  commitNewInspection,
+  findCounting,
+  findInspection,
+  insertInspection,
+  updateInspection,
+} from '../data/inspections.js';
 import { withMachineLock } from '../data/machines.js';
-import { findReports, insertReport } from '../data/reports.js';
+import { findReports } from '../data/reports.js';
 import { retryOnDuplicate } from '../data/rows.js';
 import { ApiError } from '../errors.js';
 import {
@@ -26,16 +32,9 @@ const standsAlone = ({ supersedes_id, faults }, reportIds) =>
 
 /** The morning's common case, with no lock and no further read: the unique indexes catch any race. */
 async function storeNew(db, record, reports, machine) {
-  if (reports.length === 0) {
-    await insertInspection(db, record);
-  } else {
-    await db.transaction().execute(async (trx) => {
-      await insertInspection(trx, record);
-      await insertReport(trx, reports[0]);
-    });
-  }
+  await commitNewInspection(db, record, reports[0]);
   const faults = reports.map((report) => assembleFault(machine, [report]));
-  return withFaults({ ...record, machine: { mgmt_no: machine.mgmt_no, name: machine.name } }, faults);
+  return withFaults({ machine: { mgmt_no: machine.mgmt_no, name: machine.name }, ...record }, faults);
 }
 
 /** Whether what was sent replaces the stored record. A late retry does not, and is no error. */
@@ -116,7 +115,7 @@ export async function saveInspection({ db, clock }, member, id, sent) {
     id,
     sent,
     member,
-    { ...filing, openReports: [...filing.openReports, ...reports] },
+    { timeZone: filing.timeZone, openReports: [...filing.openReports, ...reports] },
     now,
   );
 

@@ -19,8 +19,8 @@ export function toReportRow(report, { machine_id, site_id, inspection_id }, memb
   const { id, item_id, item_text, severity, comment, photo_ids, repeats_id } = report;
   const content = { id, machine_id, item_id, item_text, severity, comment, photo_ids };
   const { time, claimed_at } = fileTime(report.reported_at, now);
+  // The spread comes last: Node is slow to add fields after one.
   return {
-    ...content,
     fault_id: id,
     site_id,
     inspection_id,
@@ -31,6 +31,7 @@ export function toReportRow(report, { machine_id, site_id, inspection_id }, memb
     claimed_at,
     received_at: now,
     content_hash: fingerprint(JSON.stringify([content, claimed_at ?? time, repeats_id])),
+    ...content,
   };
 }
 

@@ -11,10 +11,11 @@ import { listLabelsElsewhere, listMachines } from '../data/machines.js';
 import { listSiteOverrides } from '../data/overrides.js';
 import { groupBy } from '../data/rows.js';
 import { listSitesOf } from '../data/sites.js';
+import { readSiteVersion } from '../data/siteVersion.js';
 import { showInspection } from './inspectionRecords.js';
+import { fingerprint } from './secrets.js';
 
-async function readElsewhere(db, member, site) {
-  const labels = await listLabelsElsewhere(db, site);
+function groupLabels(labels, member) {
   const bySite = groupBy(labels, ({ site_id }) => (holdsSite(member, site_id) ? site_id : null));
   return [...bySite].map(([site_id, machines]) => ({
     site_id,
@@ -32,11 +33,20 @@ function withStatusFrom(faults, machines) {
   }));
 }
 
-/** All that a phone needs to work at a site with no signal. Its order is fixed, so that its ETag is too. */
-export async function readSnapshot({ db, clock }, member, site) {
-  const periods = Object.keys(KIND_NAMES).map((kind) => periodOf(kind, clock.now(), site.time_zone));
+/** The bulk of a snapshot: the same for every member, and for as long as the site's version is. */
+async function readShared(db, site, periods) {
   const machines = await listMachines(db, site.id);
-  const counting = await listCounting(db, site.id, periods);
+  return {
+    machines,
+    types: await findTypesWithItems(db, [...new Set(machines.map((machine) => machine.type_id))]),
+    overrides: await listSiteOverrides(db, site.id),
+    labels: await listLabelsElsewhere(db, site),
+    counting: await listCounting(db, site.id, periods),
+  };
+}
+
+/** The rest, which is read for every request. Faults are here, so that no 304 can ever hide one. */
+async function readCurrent(db, member, site) {
   const history = await pageInspections(db, site, { inspector_id: member.user_id, limit: HISTORY_LENGTH });
   const returned = await listReturned(db, site.id, member.user_id);
   // After the inspections, so that no NG is there without its fault.
@@ -45,15 +55,46 @@ export async function readSnapshot({ db, clock }, member, site) {
     site,
     member,
     sites: await listSitesOf(db, member),
-    machines: withStatusFrom(faults, machines),
-    types: await findTypesWithItems(db, [...new Set(machines.map((machine) => machine.type_id))]),
-    overrides: await listSiteOverrides(db, site.id),
-    elsewhere: await readElsewhere(db, member, site),
-    counting,
     history: history.items,
     returned: await Promise.all(returned.map((record) => showInspection(db, record))),
     faults: faults.sort(byUrgency),
     favorites: await listFavorites(db, member.user_id, site.id),
     pending_approvals: can(member, 'approve') ? await countPending(db, site.id) : 0,
+  };
+}
+
+const digestOf = (part) => fingerprint(JSON.stringify(part)).slice(0, 24);
+
+// Of the content, which has a fixed order, so every server gives the same. Weak, as it serves the compressed form too.
+const etagOf = (sharedDigest, current) => `W/"${sharedDigest}-${digestOf(current)}"`;
+
+/**
+ * Gives `(member, site, heldEtag) -> {etag, snapshot}`: all that a phone needs to work at a site with
+ * no signal. There is no `snapshot` when the phone already holds it.
+ */
+export function createSnapshotReader({ db, clock }) {
+  const lastReadBySite = new Map();
+
+  return async (member, site, heldEtag = '') => {
+    const periods = Object.keys(KIND_NAMES).map((kind) => periodOf(kind, clock.now(), site.time_zone));
+    // Before the rows, so that a write in between can only cause one more read.
+    const version = await readSiteVersion(db, site, periods);
+    const last = lastReadBySite.get(site.id);
+    if (last?.version === version && heldEtag.includes(last.digest)) {
+      if (etagOf(last.digest, await readCurrent(db, member, site)) === heldEtag) return { etag: heldEtag };
+    }
+
+    const shared = await readShared(db, site, periods);
+    const current = await readCurrent(db, member, site);
+    const digest = digestOf(shared);
+    lastReadBySite.set(site.id, { version, digest });
+    const etag = etagOf(digest, current);
+    if (etag === heldEtag) return { etag };
+    const { machines, labels, ...rest } = shared;
+    const derived = {
+      machines: withStatusFrom(current.faults, machines),
+      elsewhere: groupLabels(labels, member),
+    };
+    return { etag, snapshot: { ...current, ...rest, ...derived } };
   };
 }

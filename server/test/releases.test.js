@@ -94,15 +94,40 @@ for (const version of RELEASES) {
   });
 }
 
+/** Gives how many reports had the column that this takes away. */
+async function undoMigration004(config) {
+  const db = connectDatabase(config);
+  const moved = await db.selectFrom('reports').select('id').where('moved_to', 'is not', null).execute();
+  await db.schema.dropIndex('reports_moved').execute();
+  await db.schema.alterTable('reports').dropColumn('moved_to').execute();
+  await db.deleteFrom('kysely_migration').where('name', '=', '004-moved-reports').execute();
+  await db.destroy();
+  return moved.length;
+}
+
 test("migration 004 lists a moved machine's settled faults at its new site", async (t) => {
   const release = await openRelease(t, '0.1.0', async (config) => {
-    const db = connectDatabase(config);
-    const moved = await db.selectFrom('reports').select('id').where('moved_to', 'is not', null).execute();
-    await db.schema.dropIndex('reports_moved').execute();
-    await db.schema.alterTable('reports').dropColumn('moved_to').execute();
-    await db.deleteFrom('kysely_migration').where('name', '=', '004-moved-reports').execute();
-    await db.destroy();
-    assert.ok(moved.length > 0);
+    assert.ok((await undoMigration004(config)) > 0);
   });
   await assertAnswersAsBefore(release);
+});
+
+test('after migration 005, a change to an old machine or an old record ends the 304s', async (t) => {
+  const { people, checklist } = await openRelease(t, '0.1.0');
+  const [admin, , repairer, approver] = people;
+  const machine = await admin.get(`/machines/${checklist.machine_id}`);
+  const path = `/sites/${machine.site_id}/snapshot`;
+  const [waiting] = (await repairer.get(path)).counting.filter((each) => each.pending);
+  const writes = [
+    () => approver.post(`/inspections/${waiting.id}/approve`),
+    () => admin.delete(`/machines/${machine.id}/photo`),
+    () => admin.put(`/machines/${randomUUID()}`, { ...machine, mgmt_no: 'New', nfc_tag_id: '' }),
+  ];
+  for (const write of writes) {
+    const headers = { 'if-none-match': (await repairer.request('GET', path)).headers.etag };
+    const refresh = async () => (await repairer.request('GET', path, undefined, { headers })).status;
+    assert.equal(await refresh(), 304);
+    await write();
+    assert.equal(await refresh(), 200);
+  }
 });

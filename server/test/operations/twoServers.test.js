@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { createInstallation } from '../support/installation.js';
-import { aCorrection, aFault } from '../support/records.js';
+import { aCorrection, aFault, anInspection } from '../support/records.js';
 import { createWorkload } from '../support/workload.js';
 import { createCaller, createWorld } from '../support/world.js';
 
@@ -65,6 +65,31 @@ test('two servers on one PostgreSQL and one photo folder', { skip }, async (t) =
       inspectors[1].post('/faults', aFault(machine, { repeats_id: first.id })),
     ]);
     assert.equal((await world.admin.get(`/machines/${machine.id}`)).status, 'out_of_service');
+  });
+
+  await race("show on one's next refresh what the other has stored", async () => {
+    const refresh = (etag = '') =>
+      repairers[0].request('GET', `/sites/${world.site.id}/snapshot`, undefined, {
+        headers: { 'if-none-match': etag },
+      });
+    const machine = await world.addMachine();
+    const id = randomUUID();
+    const writes = [
+      () =>
+        inspectors[1].put(
+          `/inspections/${id}`,
+          anInspection(machine, { performed_at: new Date().toISOString() }),
+        ),
+      () => approvers[1].post(`/inspections/${id}/approve`),
+      () => world.admin.put(`/machines/${machine.id}`, { ...machine, name: 'Renamed' }),
+      () => world.admin.post(`/machines/${machine.id}/retire`),
+    ];
+    for (const write of writes) {
+      const { etag } = (await refresh()).headers;
+      assert.equal((await refresh(etag)).status, 304);
+      await write();
+      assert.equal((await refresh(etag)).status, 200);
+    }
   });
 
   await t.test('lose nothing when one of them is killed', async () => {

@@ -57,7 +57,9 @@ export async function everythingStored({ db, config }) {
   };
   for (const { name } of await db.introspection.getTables()) {
     if (name === 'template_items') continue;
-    stored[name] = (await db.selectFrom(name).selectAll().execute()).map((row) => JSON.stringify(row)).sort();
+    const rows = await db.selectFrom(name).selectAll().execute();
+    // `changes` counts each time that a row is locked, which a harmless repeat does too.
+    stored[name] = rows.map(({ changes, ...row }) => JSON.stringify(row)).sort();
   }
   return stored;
 }
