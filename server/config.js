@@ -82,7 +82,8 @@ export function readConfig(env) {
           clientSecret: settings.OIDC_CLIENT_SECRET,
         }
       : null,
-    // One of the scrypt costs that OWASP lists, chosen for its small memory use.
-    passwordCost: { N: 2 ** 14, r: 8, p: 5 },
+    // One of the scrypt costs that OWASP lists, and the least whose memory goes back to the system after
+    // each use: malloc keeps a block of under 32 MB, once for each thread.
+    passwordCost: { N: 2 ** 15, r: 8, p: 3 },
   };
 }

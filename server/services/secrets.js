@@ -1,7 +1,12 @@
 import { hash, randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
+import pLimit from 'p-limit';
 
 const KEY_BYTES = 32;
+const MAX_SCRYPT_BYTES = 2 ** 26;
+
+// A rush of sign-ins must leave memory, and Node's four threads, for photos and downloads.
+const inTurn = pLimit(2);
 
 /** A token or a one-time code. Only its fingerprint is stored. */
 export const newSecret = () => randomBytes(24).toString('base64url');
@@ -10,7 +15,10 @@ export const fingerprint = (content) => hash('sha256', content);
 
 // Keyboards differ in how they compose the same letters.
 const deriveKey = (password, salt, cost) =>
-  promisify(scrypt)(password.normalize('NFKC'), salt, KEY_BYTES, cost);
+  inTurn(promisify(scrypt), password.normalize('NFKC'), salt, KEY_BYTES, {
+    ...cost,
+    maxmem: MAX_SCRYPT_BYTES,
+  });
 
 export async function hashPassword(password, { N, r, p }) {
   const salt = newSecret();
