@@ -29,6 +29,7 @@ export async function startProcess([program, ...args], options, ready = /Data .*
   return {
     url: `http://127.0.0.1:${output.match(/http:\/\/localhost:(\d+)/)[1]}`,
     setupCode: output.match(/\/setup\?code=(\S+)/)?.[1],
+    pid: child.pid,
     output: () => output,
     printed,
     /** Gives the exit code. */
