@@ -7,7 +7,7 @@ const DAY = 'YYYY-MM-DD';
 
 export const timeZoneNames = () => moment.tz.names();
 
-export const deviceTimeZone = () => moment.tz.guess();
+export const deviceTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 /** The zone's IANA spelling, whatever its letter case, or null when there is no such zone. */
 export function findTimeZone(name) {
