@@ -1,32 +1,19 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { confirmDiscard, useLeaveGuard } from '../../hooks/useLeaveGuard.js';
 import { layout } from '../../styles/theme.js';
 import { CommentField } from '../Form/CommentField.js';
-import { confirm } from '../Modal/questions.js';
 import { Button } from '../ui/Button.js';
 import { ErrorNotice } from '../ui/Notice.js';
 
-const confirmDiscarding = () =>
-  confirm({
-    title: 'Discard what you typed?',
-    message: 'It has not been sent.',
-    label: 'Discard',
-    variant: 'danger',
-    dismissLabel: 'Keep it',
-  });
-
 /** One text that `schema` checks and `mutation` sends. It stays through any failure, and goes only after a question. */
 export function NoteForm({ label, initial = '', schema, mutation, submitLabel, onSent, onCancel }) {
-  const navigation = useNavigation();
   const [text, setText] = useState(initial);
   const [wasTried, setTried] = useState(false);
   const checked = schema.safeParse(text);
   const isChanged = text.trim() !== initial;
 
-  usePreventRemove(isChanged && !mutation.isSuccess, async ({ data }) => {
-    if (await confirmDiscarding()) navigation.dispatch(data.action);
-  });
+  useLeaveGuard(isChanged && !mutation.isSuccess);
 
   function submit() {
     setTried(true);
@@ -34,7 +21,7 @@ export function NoteForm({ label, initial = '', schema, mutation, submitLabel, o
   }
 
   async function cancel() {
-    if (!isChanged || (await confirmDiscarding())) onCancel();
+    if (!isChanged || (await confirmDiscard())) onCancel();
   }
 
   return (

@@ -147,7 +147,7 @@ test('without signal it says "Connect to continue", and what was typed goes only
   await screen.findByText('Connect to continue');
   for (const exit of ['Back', 'Cancel']) {
     await press(exit);
-    await press('Keep it');
+    await press('Keep editing');
   }
   await goOnline();
   await press('Save guidance');
