@@ -10,7 +10,8 @@ import { startStandIn } from '../server/test/support/standIn.js';
 import { createWorld } from '../server/test/support/world.js';
 import { webApps } from '../server/webApps.js';
 import { startBrowser, waitUntilStored } from './support/browser.js';
-import { itemCard, shown, tap } from './support/checklist.js';
+import { answerAllOk, itemCard, shown, tap } from './support/checklist.js';
+import { UNTRUSTED_HOST } from './support/chromium.js';
 import { startServer } from './support/product.js';
 
 test("with the server gone, the app starts, and reads its first ever code from Chromium's own camera feed", async (t) => {
@@ -75,4 +76,21 @@ test('the app can be added to a home screen', async (t) => {
   const { icons, display } = JSON.parse(data);
   assert.equal(display, 'standalone');
   for (const { src } of icons) assert.equal((await page.request.get(`/app/${src}`)).status(), 200);
+});
+
+test('on plain http, Scan says that the camera needs https, and picking by hand works', async (t) => {
+  const standIn = await startServer(t);
+  const world = await createWorld(standIn);
+  await world.addMachine({ mgmt_no: 'MC-003' });
+  const { openPhone } = await startBrowser(t, standIn.url.replace('127.0.0.1', UNTRUSTED_HOST));
+  const { page, screenshot } = await openPhone({ as: world.inspector, cameraAllowed: false });
+  await tap(page, 'Scan QR');
+  await shown(page, 'The camera needs a secure address').waitFor();
+  await screenshot('scan-plain-http');
+
+  await tap(page, 'Pick from list');
+  await tap(page, /^MC-003 ·/);
+  await answerAllOk(page);
+  await tap(page, 'Submit');
+  await shown(page, /MC-003 sent/).waitFor();
 });

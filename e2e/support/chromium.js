@@ -1,6 +1,9 @@
 import { chromium } from 'playwright-core';
 import which from 'which';
 
+/** A name for the test's own server that Chromium, unlike localhost, doesn't trust on plain http. */
+export const UNTRUSTED_HOST = 'site.test';
+
 const PROGRAMS = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
 
 function findChromium() {
@@ -16,7 +19,7 @@ export const launchChromium = ({ cameraFile } = {}) =>
     executablePath: findChromium(),
     args: [
       '--disable-quic',
-      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+      `--host-resolver-rules=MAP ${UNTRUSTED_HOST} 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost`,
       '--use-fake-device-for-media-stream',
       ...(cameraFile ? [`--use-file-for-fake-video-capture=${cameraFile}`] : []),
     ],

@@ -1,11 +1,11 @@
 import { useCameraPermissions } from 'expo-camera';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { CameraRefused } from '../components/scan/CameraRefused.js';
 import { Viewfinder } from '../components/scan/Viewfinder.js';
 import { Button } from '../components/ui/Button.js';
-import { EmptyState, Loading } from '../components/ui/EmptyState.js';
+import { Loading } from '../components/ui/EmptyState.js';
 import { Screen } from '../components/ui/Screen.js';
-import { openSettings } from '../device/host';
 
 const ASK_AT_ONCE = { request: true };
 
@@ -30,21 +30,7 @@ export function ScanScreen({ navigation }) {
   }
   return (
     <Screen title="Scan QR" footer={<Button label="Pick from list" icon="list" onPress={pickByHand} />}>
-      {isDenied ? (
-        <EmptyState
-          icon="camera-outline"
-          title="The camera is not allowed"
-          message={`Allow it in ${openSettings ? 'the phone’s settings' : 'the browser’s settings for this site'} to scan labels, or pick the machine by hand.`}
-          action={{
-            variant: 'outline',
-            ...(openSettings
-              ? { label: 'Open settings', onPress: openSettings }
-              : { label: 'Try again', onPress: requestPermission }),
-          }}
-        />
-      ) : (
-        <Loading label="Starting the camera…" />
-      )}
+      {isDenied ? <CameraRefused onRetry={requestPermission} /> : <Loading label="Starting the camera…" />}
     </Screen>
   );
 }

@@ -4,3 +4,5 @@ import { Linking } from 'react-native';
 export const ownServer = null;
 
 export const openSettings = () => Linking.openSettings();
+
+export const cameraNeedsHttps = false;
