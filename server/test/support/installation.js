@@ -57,8 +57,10 @@ export async function createInstallation(t, { sqlite = false, command = EQI } = 
   };
   const optionsWith = (env) => ({ cwd: folder, env: { ...process.env, ...settings, ...env } });
   const starts = [];
+  // npm can't pass a SIGKILL on to the server that it started.
+  const lastSignal = command === EQI ? 'SIGKILL' : 'SIGTERM';
   t.after(async () => {
-    for (const { value: server } of await Promise.allSettled(starts)) await server?.stop('SIGKILL');
+    for (const { value: server } of await Promise.allSettled(starts)) await server?.stop(lastSignal);
     await database?.drop();
     await rm(folder, { recursive: true });
   });
