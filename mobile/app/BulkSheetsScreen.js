@@ -7,7 +7,8 @@ import { BulkSheet, placeOf } from '../components/bulk/BulkSheet.js';
 import { StaleCopyNotice } from '../components/home/CopyAge.js';
 import { Button } from '../components/ui/Button.js';
 import { Card } from '../components/ui/Card.js';
-import { EmptyState, Loading } from '../components/ui/EmptyState.js';
+import { DeadEnd } from '../components/ui/DeadEnd.js';
+import { Loading } from '../components/ui/EmptyState.js';
 import { ErrorNotice, Notice } from '../components/ui/Notice.js';
 import { ProgressBar } from '../components/ui/ProgressBar.js';
 import { Screen } from '../components/ui/Screen.js';
@@ -67,7 +68,7 @@ function Header({ sheets, canPassAll, onPassAll }) {
 }
 
 /** The second step of a bulk check: the answers. */
-export function BulkSheetsScreen({ navigation, route }) {
+export function BulkSheetsScreen({ route }) {
   const { scrollRef, onPlaced, scrollTo } = useScrollToItem();
   const bulk = useBulkSheets(route.params?.bulkId, (sheet, item) =>
     scrollTo({ id: placeOf(sheet.id, item.id) }),
@@ -83,14 +84,11 @@ export function BulkSheetsScreen({ navigation, route }) {
   }
   if (sheets.length === 0) {
     return (
-      <Screen title={TITLE}>
-        <EmptyState
-          icon="document-outline"
-          title="This bulk check is no longer open"
-          message="It was submitted or discarded."
-          action={{ label: 'Go back', onPress: navigation.goBack }}
-        />
-      </Screen>
+      <DeadEnd
+        title={TITLE}
+        heading="This bulk check is no longer open"
+        message="It was submitted or discarded."
+      />
     );
   }
 

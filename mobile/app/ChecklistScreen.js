@@ -6,7 +6,7 @@ import { SheetHeader } from '../components/checklist/SheetHeader.js';
 import { SheetItems } from '../components/checklist/SheetItems.js';
 import { FaultWarning } from '../components/faults/FaultWarning.js';
 import { Button } from '../components/ui/Button.js';
-import { EmptyState } from '../components/ui/EmptyState.js';
+import { DeadEnd } from '../components/ui/DeadEnd.js';
 import { ErrorNotice } from '../components/ui/Notice.js';
 import { ProgressBar } from '../components/ui/ProgressBar.js';
 import { Screen } from '../components/ui/Screen.js';
@@ -87,14 +87,11 @@ export function ChecklistScreen({ navigation, route }) {
 
   if (!sheet) {
     return (
-      <Screen title="Checklist">
-        <EmptyState
-          icon="document-outline"
-          title="This sheet is no longer open"
-          message="It was submitted or discarded, or its machine has left the site."
-          action={{ label: 'Go back', onPress: navigation.goBack }}
-        />
-      </Screen>
+      <DeadEnd
+        title="Checklist"
+        heading="This sheet is no longer open"
+        message="It was submitted or discarded, or its machine has left the site."
+      />
     );
   }
   return (

@@ -2,13 +2,14 @@ import { KIND_NAMES } from '@eqi/core/words';
 import { useState } from 'react';
 import { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
-import { EditorGate, NothingToEdit } from '../components/admin/EditorGate.js';
+import { EditorGate } from '../components/admin/EditorGate.js';
 import { ItemCard } from '../components/admin/ItemCard.js';
 import { SaveBar } from '../components/admin/SaveBar.js';
 import { Toggle } from '../components/Form/ChoiceGroup.js';
 import { machineTitle } from '../components/machines/MachineRow.js';
 import { Button } from '../components/ui/Button.js';
 import { Card } from '../components/ui/Card.js';
+import { DeadEnd } from '../components/ui/DeadEnd.js';
 import { Screen } from '../components/ui/Screen.js';
 import { Text } from '../components/ui/Text.js';
 import { useSiteView } from '../context/WorkspaceContext.js';
@@ -72,6 +73,6 @@ export function ItemEditorScreen({ route }) {
   return machine ? (
     <MachineItems machine={machine} />
   ) : (
-    <NothingToEdit title={TITLE} message="The machine may have moved to another site." />
+    <DeadEnd title={TITLE} message="The machine may have moved to another site." />
   );
 }

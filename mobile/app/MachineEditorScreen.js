@@ -1,7 +1,6 @@
 import { can } from '@eqi/core/permissions';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { NothingToEdit } from '../components/admin/EditorGate.js';
 import { MachineFields } from '../components/admin/MachineFields.js';
 import { MachineLabel } from '../components/admin/MachineLabel.js';
 import { Retirement } from '../components/admin/Retirement.js';
@@ -10,6 +9,7 @@ import { TypeChooser } from '../components/admin/TypeChooser.js';
 import { TypePreview } from '../components/admin/TypePreview.js';
 import { machineTitle } from '../components/machines/MachineRow.js';
 import { Button } from '../components/ui/Button.js';
+import { DeadEnd } from '../components/ui/DeadEnd.js';
 import { ListRow } from '../components/ui/List.js';
 import { Notice } from '../components/ui/Notice.js';
 import { Screen } from '../components/ui/Screen.js';
@@ -69,8 +69,7 @@ export function MachineEditorScreen({ navigation, route }) {
   });
   const [typeId, typeName] = editor.form.watch(['type_id', 'type_name']);
 
-  if (machineId && !machine)
-    return <NothingToEdit title="Machine" message="It may have moved to another site." />;
+  if (machineId && !machine) return <DeadEnd title="Machine" message="It may have moved to another site." />;
 
   if (isChoosingType) {
     const close = () => setChoosingType(false);

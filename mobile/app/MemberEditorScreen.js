@@ -1,10 +1,11 @@
 import { memberSchema } from '@eqi/core/schemas/accounts';
 import { AccessFields } from '../components/admin/AccessFields.js';
 import { ActiveField } from '../components/admin/ActiveField.js';
-import { EditorGate, NothingToEdit } from '../components/admin/EditorGate.js';
+import { EditorGate } from '../components/admin/EditorGate.js';
 import { SaveBar } from '../components/admin/SaveBar.js';
 import { Button } from '../components/ui/Button.js';
 import { Card } from '../components/ui/Card.js';
+import { DeadEnd } from '../components/ui/DeadEnd.js';
 import { ErrorNotice } from '../components/ui/Notice.js';
 import { Screen } from '../components/ui/Screen.js';
 import { Text } from '../components/ui/Text.js';
@@ -62,7 +63,7 @@ export function MemberEditorScreen({ route }) {
         return member ? (
           <MemberForm member={member} sites={sites} />
         ) : (
-          <NothingToEdit title="Member" message="Choose a member from the list." />
+          <DeadEnd title="Member" message="Choose a member from the list." />
         );
       }}
     </EditorGate>

@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 import { SiteGate } from '../components/home/SiteGate.js';
 import { DialogHost } from '../components/Modal/DialogHost.js';
+import { ScreenBoundary } from '../components/ui/ScreenBoundary.js';
 import { useSession } from '../context/SessionContext.js';
 import { useMember, WorkspaceProvider } from '../context/WorkspaceContext.js';
 import { useConflictPrompt } from '../hooks/useConflictPrompt.js';
@@ -36,7 +37,8 @@ const QUERY_DEFAULTS = {
   mutations: { networkMode: 'always' },
 };
 
-const withSiteGate = ({ children }) => <SiteGate>{children}</SiteGate>;
+const withBoundary = ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>;
+const withSiteGate = ({ children }) => withBoundary({ children: <SiteGate>{children}</SiteGate> });
 
 /** Holds one user's answers from the server, and goes with them. */
 function ServerData({ children }) {
@@ -48,7 +50,7 @@ function OnlyScreen({ name, component }) {
   return (
     <NavigationContainer documentTitle={DOCUMENT_TITLE}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-        <Stack.Screen name={name} component={component} />
+        <Stack.Screen name={name} component={component} layout={withBoundary} />
       </Stack.Navigator>
     </NavigationContainer>
   );
@@ -77,7 +79,7 @@ function SiteScreens() {
               key={name}
               name={name}
               component={component}
-              layout={needsNoSite ? undefined : withSiteGate}
+              layout={needsNoSite ? withBoundary : withSiteGate}
             />
           ))}
       </Stack.Navigator>

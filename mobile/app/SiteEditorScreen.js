@@ -1,11 +1,12 @@
 import { siteSchema } from '@eqi/core/schemas/accounts';
 import { useState } from 'react';
 import { ActiveField } from '../components/admin/ActiveField.js';
-import { EditorGate, NothingToEdit } from '../components/admin/EditorGate.js';
+import { EditorGate } from '../components/admin/EditorGate.js';
 import { SaveBar } from '../components/admin/SaveBar.js';
 import { TimeZoneField } from '../components/admin/TimeZoneField.js';
 import { BoundField } from '../components/Form/TextField.js';
 import { Card } from '../components/ui/Card.js';
+import { DeadEnd } from '../components/ui/DeadEnd.js';
 import { Screen } from '../components/ui/Screen.js';
 import { useSiteView } from '../context/WorkspaceContext.js';
 import { newId } from '../device/ids';
@@ -47,7 +48,7 @@ function StoredSite({ siteId }) {
         return site ? (
           <SiteForm site={site} />
         ) : (
-          <NothingToEdit title="Site" message="Choose a site from the list." />
+          <DeadEnd title="Site" message="Choose a site from the list." />
         );
       }}
     </EditorGate>

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { EmptyState, QueryResult } from '../ui/EmptyState.js';
+import { QueryResult } from '../ui/EmptyState.js';
 import { Screen } from '../ui/Screen.js';
 
 /** Stands in for an editor until all its `queries` have answered, then hands their data to `children`. */
@@ -10,21 +9,6 @@ export function EditorGate({ title, queries, children }) {
   return (
     <Screen title={title}>
       <QueryResult query={{ error, refetch: () => waiting.forEach((query) => query.refetch()) }} />
-    </Screen>
-  );
-}
-
-/** Stands in for an editor whose address names something that is not there. */
-export function NothingToEdit({ title, message }) {
-  const navigation = useNavigation();
-  return (
-    <Screen title={title}>
-      <EmptyState
-        icon="help-circle-outline"
-        title="Not found"
-        message={message}
-        action={{ label: 'Go back', onPress: navigation.goBack }}
-      />
     </Screen>
   );
 }

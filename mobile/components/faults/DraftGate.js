@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWorkspace } from '../../context/WorkspaceContext.js';
 import { useFault } from '../../hooks/useFaults.js';
-import { EmptyState, QueryResult } from '../ui/EmptyState.js';
+import { DeadEnd } from '../ui/DeadEnd.js';
+import { QueryResult } from '../ui/EmptyState.js';
 import { Screen } from '../ui/Screen.js';
 
 /**
@@ -10,7 +10,6 @@ import { Screen } from '../ui/Screen.js';
  * or else asks `start({view, fault})` for a new one.
  */
 export function DraftGate({ title, type, params: { draftId, faultId, machineId }, start, children }) {
-  const navigation = useNavigation();
   const workspace = useWorkspace();
   const query = useFault(faultId);
   const [initial, setInitial] = useState(null);
@@ -25,18 +24,18 @@ export function DraftGate({ title, type, params: { draftId, faultId, machineId }
   const draft = begun ?? start({ view, fault: query.data });
   if (draft) setInitial(draft);
 
+  if (!faultId) {
+    return (
+      <DeadEnd
+        title={title}
+        heading="This form is no longer open"
+        message="It was sent or discarded, or its machine has left the site."
+      />
+    );
+  }
   return (
     <Screen title={title}>
-      {faultId ? (
-        <QueryResult query={query}>{() => null}</QueryResult>
-      ) : (
-        <EmptyState
-          icon="document-outline"
-          title="This form is no longer open"
-          message="It was sent or discarded, or its machine has left the site."
-          action={{ label: 'Go back', onPress: navigation.goBack }}
-        />
-      )}
+      <QueryResult query={query}>{() => null}</QueryResult>
     </Screen>
   );
 }

@@ -57,7 +57,7 @@ test('without signal, another’s inspection shows who, when and each NG, and th
   await screen.findByText('1. Horn');
   expect(screen.queryByRole('button', { name: /Approve|Return|guidance/ })).toBeNull();
   await press(/^Fault: Hydraulic hoses/);
-  await waitFor(() => expect(screen.queryByText('1. Horn')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('1. Horn')).not.toBeOnTheScreen());
 });
 
 test('a superseded record, a record that is not counted and a clock warning each say so', async () => {

@@ -6,7 +6,7 @@ import { launchAs, press, relaunch, signIn, startSite, type } from '../support/a
 import { addMachineWith, answer, HOSES, pick, storedInspections } from '../support/sheet.js';
 
 const BANNER = /^\d+ queued/;
-const bannerClears = () => waitFor(() => expect(screen.queryByText(BANNER)).toBeNull());
+const bannerClears = () => waitFor(() => expect(screen.queryByText(BANNER)).not.toBeOnTheScreen());
 
 /** Leaves the inspector on Home with no signal, and one inspection queued. */
 async function queueOne(result = 'OK') {

@@ -1,11 +1,11 @@
 import { labelPayload } from '@eqi/core/labels';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { Linking } from 'react-native';
 import { launchAs, press, startSite, type } from '../support/app.js';
 import { camera } from '../support/camera.js';
 import { setAppState } from '../support/device.js';
-import { addMachineWith, answer, HORN } from '../support/sheet.js';
+import { addMachineWith, answer, HORN, pick, storedInspections } from '../support/sheet.js';
 
 const show = (machine, options) => camera.show(labelPayload(machine.qr_code), options);
 const haptics = () => Haptics.notificationAsync.mock.calls.map(([kind]) => kind);
@@ -117,4 +117,28 @@ test('a denied camera offers the settings or the list, and starts once it is all
   camera.allow();
   await setAppState('active');
   expect(await screen.findByTestId('camera')).toBeOnTheScreen();
+});
+
+test('a screen that crashes says so, and the queue is sent behind it', async () => {
+  const { world, goOffline, goOnline } = await startSite();
+  const crane = await addMachineWith(world, [HORN]);
+  await launchAs(world, world.inspector);
+  await pick(crane);
+  await goOffline();
+  await answer('OK');
+  await press('Submit');
+  await press('Back');
+
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  camera.crashWith(new Error('No lens'));
+  await press('Scan QR');
+  expect(await screen.findByText('This screen could not be shown')).toBeOnTheScreen();
+  expect(screen.getByText('Error: No lens')).toBeOnTheScreen();
+  logged.mockRestore();
+  await goOnline();
+  await waitFor(async () => expect(await storedInspections(world)).toHaveLength(1));
+
+  camera.crashWith(null);
+  await press('Try again');
+  expect(await screen.findByText('Point at the machine’s label')).toBeOnTheScreen();
 });

@@ -126,7 +126,7 @@ test.each([
   for (const button of buttons) await press(button);
   await press('Send it now');
   await press('Got it');
-  await waitFor(() => expect(screen.queryByTestId('sheet-M-002')).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId('sheet-M-002')).not.toBeOnTheScreen());
   await waitFor(async () => expect(await statusOf(world, machines[1])).toBe('out_of_service'));
 });
 

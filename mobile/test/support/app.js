@@ -60,7 +60,7 @@ export async function signIn({ url }, { email, password }) {
   await type('Email', email);
   await type('Password', password);
   await press('Sign in');
-  await waitFor(() => expect(screen.queryByLabelText('Password')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Password')).not.toBeOnTheScreen());
 }
 
 export async function launchAs(world, person) {

@@ -10,11 +10,13 @@ const NOT_ASKED = { status: 'undetermined', granted: false, canAskAgain: true };
 const openViews = new Set();
 let permission;
 let answerToRequest;
+let crash;
 
 const readPermission = async () => permission;
 const requestPermission = async () => (permission = answerToRequest);
 
 function CameraView(props) {
+  if (crash) throw crash;
   useEffect(() => {
     openViews.add(props);
     return () => openViews.delete(props);
@@ -37,6 +39,11 @@ export const camera = {
   reset() {
     permission = NOT_ASKED;
     answerToRequest = GRANTED;
+    crash = null;
+  },
+  /** The view throws this as it is drawn, until it is given null. */
+  crashWith(error) {
+    crash = error;
   },
   deny() {
     permission = answerToRequest = DENIED;
