@@ -2,6 +2,7 @@ import { describeStatus } from '@eqi/core/inspections';
 import { formatDay } from '@eqi/core/periods';
 import { KIND_NAMES } from '@eqi/core/words';
 import { MACHINE_COLUMNS } from './answerRows.js';
+import { isolated, withoutIsolates } from './pdf/direction.js';
 import { addNotice, addTable } from './pdf/table.js';
 import { joined, machineCell, statusCell } from './wording.js';
 
@@ -21,7 +22,10 @@ async function readRecords(source) {
 }
 
 const signed = (entries, formatTime) =>
-  entries.map(({ note, by_name, at }) => `${note || 'Guidance withdrawn.'} (${by_name}, ${formatTime(at)})`);
+  entries.map(
+    ({ note, by_name, at }) =>
+      `${isolated(note || 'Guidance withdrawn.')} (${isolated(by_name)}, ${formatTime(at)})`,
+  );
 
 /** The guidance that stands, then what it replaced. */
 function guidanceCell({ notes }, printTime) {
@@ -60,7 +64,7 @@ export const guidanceList = {
       Status: describeStatus,
       Guidance: ({ guidance }) => guidance,
       'Guidance by': ({ notes }) => notes.at(-1)?.by_name,
-      'Earlier guidance': ({ notes }) => joined(signed(notes.slice(0, -1), source.cellTime)),
+      'Earlier guidance': ({ notes }) => withoutIsolates(joined(signed(notes.slice(0, -1), source.cellTime))),
       'Return reasons': ({ returns }) => joined(returns.map(({ note }) => note)),
       'Inspection id': ({ id }) => id,
     },

@@ -4,6 +4,7 @@ import { formatDay } from '@eqi/core/periods';
 import { MACHINE_STATUS_NAMES, SEVERITY_NAMES, counted } from '@eqi/core/words';
 import { MACHINE_COLUMNS } from './answerRows.js';
 import { departureBy, faultsOpenAfter } from './history.js';
+import { isolated, withoutIsolates } from './pdf/direction.js';
 import { addNotice, addTable } from './pdf/table.js';
 import { joined, resultName } from './wording.js';
 
@@ -37,8 +38,13 @@ async function readEntries(source) {
   });
 }
 
-const describeFault = (fault) =>
-  joined([`${fault.item_text} (${SEVERITY_NAMES[fault.severity]})`, leadingReport(fault).comment], ': ');
+function describeFault(fault) {
+  const { comment } = leadingReport(fault);
+  return joined(
+    [`${isolated(fault.item_text)} (${SEVERITY_NAMES[fault.severity]})`, comment && isolated(comment)],
+    ': ',
+  );
+}
 
 const lastCell = (record) =>
   record ? `${formatDay(record.day)}\n${resultName(record)} · ${describeStatus(record)}` : 'None';
@@ -69,7 +75,7 @@ const CSV_COLUMNS = {
   'Last monthly inspection': ({ monthly }) => monthly?.day,
   'Last monthly result': ({ monthly }) => monthly && resultName(monthly),
   'Open faults': ({ faults }) => faults.length,
-  'Open fault details': ({ faults }) => faults.map(describeFault).join('\n'),
+  'Open fault details': ({ faults }) => withoutIsolates(faults.map(describeFault).join('\n')),
 };
 
 export const machineList = {

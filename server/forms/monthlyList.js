@@ -5,6 +5,7 @@ import { RESULT_NAMES } from '@eqi/core/words';
 import { groupBy } from '../data/rows.js';
 import { ANSWER_COLUMNS, answerRowsOf } from './answerRows.js';
 import { faultsDuring, includesDay } from './history.js';
+import { isolated } from './pdf/direction.js';
 import { addNotice, addTable, startTable } from './pdf/table.js';
 import { wholeMonth } from './source.js';
 import {
@@ -12,6 +13,7 @@ import {
   describeFaultStatus,
   describeReports,
   joined,
+  listed,
   machineCell,
   resultCell,
   statusCell,
@@ -73,12 +75,14 @@ const itemCells = (answer, index) => [
   describeLimits(answer),
 ];
 
-const titleOf = (machine, status) => `${machine.mgmt_no} · ${machine.name} · ${status}`;
+const titleOf = (machine, status) => listed([machine.mgmt_no, machine.name, status]);
 
 function describeSigning(record, printTime) {
   const { machine, inspector_name, performed_at, approver_name, approved_at } = record;
-  const approval = approved_at ? `Approved ${printTime(approved_at)} by ${approver_name}` : 'Not approved';
-  return `${machine.type_name} · Inspected ${printTime(performed_at)} by ${inspector_name} · ${approval}`;
+  const approval = approved_at
+    ? `Approved ${printTime(approved_at)} by ${isolated(approver_name)}`
+    : 'Not approved';
+  return `${isolated(machine.type_name)} · Inspected ${printTime(performed_at)} by ${isolated(inspector_name)} · ${approval}`;
 }
 
 function addItems(pages, { printTime }, span, entries) {
@@ -96,7 +100,7 @@ function addItems(pages, { printTime }, span, entries) {
       record.answers.map(itemCells).forEach(table.addRow);
     }
     for (const fault of faults) {
-      const title = `Fault: ${fault.item_text} · ${describeFaultStatus(fault)}`;
+      const title = `Fault: ${isolated(fault.item_text)} · ${describeFaultStatus(fault)}`;
       table.addNote(joined([title, describeReports(fault, span, printTime), describeCorrections(fault)]));
     }
   }

@@ -3,8 +3,12 @@ import { describeStatus, reviewMarks } from '@eqi/core/inspections';
 import { formatDay } from '@eqi/core/periods';
 import { FAULT_STATUS_NAMES, RESULT_NAMES, SEVERITY_NAMES } from '@eqi/core/words';
 import { includesDay } from './history.js';
+import { isolated } from './pdf/direction.js';
 
 export const joined = (parts, separator = '\n') => parts.filter(Boolean).join(separator);
+
+/** Names and the like in a row, each keeping its own direction. */
+export const listed = (parts, separator = ' · ') => parts.map(isolated).join(separator);
 
 export const describeSpan = ({ from, to }) =>
   from === to ? formatDay(from) : `${formatDay(from)} to ${formatDay(to)}`;
@@ -18,7 +22,7 @@ export function resultCell(inspection) {
   if (inspection.status === 'draft' && inspection.result === 'na') return '';
   const name = resultName(inspection);
   const marks = reviewMarks(inspection).filter((mark) => mark !== name);
-  const text = joined([joined([name, inspection.ng_items.join('; ')], ': '), ...marks], ' · ');
+  const text = joined([joined([name, listed(inspection.ng_items, '; ')], ': '), ...marks], ' · ');
   return { text, bold: inspection.result === 'ng' };
 }
 
@@ -27,22 +31,27 @@ export const statusCell = (inspection) => ({
   bold: inspection.status === 'draft' || Boolean(inspection.superseded_by),
 });
 
+const commentOrPhotos = (comment) => (comment ? isolated(comment) : 'see its photos');
+
 /** A fault's first report, and its repeats within the span. */
 export const describeReports = (fault, span, printTime) =>
   fault.reports
     .filter((report, index) => index === 0 || includesDay(span, report.from))
     .map(({ reported_at, reported_by_name, severity, comment }, index) => {
-      const what = `${index === 0 ? 'Reported' : 'Seen again'} ${printTime(reported_at)} by ${reported_by_name}`;
-      return `${what}. ${SEVERITY_NAMES[severity]}: ${comment || 'see its photos'}`;
+      const what = `${index === 0 ? 'Reported' : 'Seen again'} ${printTime(reported_at)} by ${isolated(reported_by_name)}`;
+      return `${what}. ${SEVERITY_NAMES[severity]}: ${commentOrPhotos(comment)}`;
     })
     .join('\n');
 
 export const describeCorrections = (fault) =>
   fault.corrections
     .map(({ corrected_at, reported_by_name, comment }) => {
-      return `Corrected ${formatDay(corrected_at)} by ${reported_by_name}: ${comment || 'see its photos'}`;
+      return `Corrected ${formatDay(corrected_at)} by ${isolated(reported_by_name)}: ${commentOrPhotos(comment)}`;
     })
     .join('\n');
 
 export const describeFaultStatus = ({ status, closures }) =>
-  joined([FAULT_STATUS_NAMES[status], status === 'closed' && closures.at(-1).closed_by_name], ' by ');
+  joined(
+    [FAULT_STATUS_NAMES[status], status === 'closed' && isolated(closures.at(-1).closed_by_name)],
+    ' by ',
+  );

@@ -9,7 +9,7 @@ import { monthlyList } from './monthlyList.js';
 import { writePdf } from './pdf/write.js';
 import { preWorkList } from './preWorkList.js';
 import { openSource } from './source.js';
-import { describeSpan } from './wording.js';
+import { describeSpan, listed } from './wording.js';
 
 // Each has `layOut(pages, source)` for its PDF, and `csv(source)`, which gives `{columns, records}`.
 const FORMS = {
@@ -30,7 +30,7 @@ async function write(db, request, output) {
     paper,
     printedAt,
     landscape: form.landscape,
-    heading: { title: FORM_NAMES[request.form], subtitle: `${organization} · ${site.name} · ${period}` },
+    heading: { title: FORM_NAMES[request.form], subtitle: listed([organization, site.name, period]) },
     footer: `Printed ${formatDateTime(printedAt, site.time_zone)} · Times in ${site.time_zone}`,
     layOut: (pages) => form.layOut(pages, source),
   });

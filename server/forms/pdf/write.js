@@ -2,6 +2,7 @@ import { pipeline } from 'node:stream/promises';
 import { setImmediate as letStreamFlow } from 'node:timers/promises';
 import PDFDocument from 'pdfkit';
 import QRCode from 'qrcode';
+import { withoutIsolates } from './direction.js';
 import { MARGIN, SMALL, createPages } from './pages.js';
 import { UNPRINTABLE, createTypesetter } from './typesetter.js';
 
@@ -53,7 +54,11 @@ export async function writePdf(output, { paper, landscape, heading, footer, prin
     autoFirstPage: false,
     font: null,
     lang: 'en-GB',
-    info: { Title: heading.title, Subject: heading.subtitle, CreationDate: new Date(printedAt) },
+    info: {
+      Title: heading.title,
+      Subject: withoutIsolates(heading.subtitle),
+      CreationDate: new Date(printedAt),
+    },
   });
   const typesetter = createTypesetter(doc);
   const pages = createPages({ width, height, heading, typesetter });
