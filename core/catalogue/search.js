@@ -2,13 +2,18 @@ import MiniSearch from 'minisearch';
 import { searchWords, termsOf } from './searchWords.js';
 
 const MAX_QUERY_CHARACTERS = 200;
-const ACCESSORIES = /\s(?:with|c\/w|for|incl?\.?)\s/i;
+const ACCESSORIES = /\s(?:with|c\/w|w\/|for|to suit|incl?\.?)\s/i;
 const WEIGHT = { name: 1.01, alias: 1, family: 0.5 };
-const QUALITY = { exact: 1, typo: 0.8, prefix: 0.5 };
+// One or two letters at the end are as often an abbreviation of something else as an unfinished word.
+const QUALITY = { exact: 1, typo: 0.8, prefix: 0.5, shortPrefix: 0.25 };
+// Enough to tell a "crane truck" from a "truck crane", and no more.
+const SAME_ORDER = 1.02;
 // Results far weaker than the best share only a side word with the query.
 const WEAKEST_SHOWN = 0.35;
 
 const sum = (values) => values.reduce((total, value) => total + value, 0);
+
+const phraseOf = (words) => ` ${words.join(' ')} `;
 
 const swapsOf = (word) =>
   [...word.slice(1)].map((letter, at) => word.slice(0, at) + letter + word[at] + word.slice(at + 2));
@@ -16,7 +21,7 @@ const swapsOf = (word) =>
 function namesOf(type) {
   const name = (text, weight) => {
     const words = searchWords(text ?? '');
-    return { type, weight, length: words.length, terms: termsOf(words) };
+    return { type, weight, phrase: phraseOf(words), length: words.length, terms: termsOf(words) };
   };
   return [
     name(type.name, WEIGHT.name),
@@ -31,10 +36,8 @@ function lookUp(index, term, { isWord, isLast }) {
   const prefix = isWord && !/^\d/.test(term) && (isLast || term.length > 2);
   const hits = index.search(term, { prefix });
   if (hits.length > 0 || !isWord || term.length < 4 || /\d/.test(term)) {
-    return hits.map((hit) => ({
-      ...hit,
-      quality: hit.terms.includes(term) ? QUALITY.exact : QUALITY.prefix,
-    }));
+    const partial = term.length > 2 ? QUALITY.prefix : QUALITY.shortPrefix;
+    return hits.map((hit) => ({ ...hit, quality: hit.terms.includes(term) ? QUALITY.exact : partial }));
   }
   const fuzzy = Math.min(2, Math.floor((term.length - 2) / 3));
   // Few typos change the first letter, and allowing it turns many unrelated words into matches.
@@ -57,7 +60,10 @@ function matchNames(index, names, words) {
       for (const at of closest.covers) match.used.add(at);
     }
   }
-  return [...matches.values()];
+  const typed = phraseOf(words);
+  return [...matches.values()].map((match) =>
+    typed.includes(match.phrase) ? { ...match, weight: match.weight * SAME_ORDER } : match,
+  );
 }
 
 /**
@@ -92,7 +98,8 @@ export function createTypeSearch(types) {
   return (query) => {
     const text = query.trim().slice(0, MAX_QUERY_CHARACTERS);
     if (!text) return types;
-    // "Excavator with quick hitch" is an excavator first.
-    return [...new Set(text.split(ACCESSORIES).flatMap(rank))];
+    // "Excavator with quick hitch" is an excavator first, and each part's best comes before any weaker match.
+    const parts = text.split(ACCESSORIES).map(rank);
+    return [...new Set([...parts.flatMap((part) => part.slice(0, 1)), ...parts.flat()])];
   };
 }

@@ -19,6 +19,8 @@ export const searchWords = (text) =>
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f'\u2019]/g, '')
+    // A model number may be run on to its name, as in "CAT4" or "Hiab144".
+    .replace(/([a-z]{3})(\d)/g, '$1 $2')
     .split(/[^a-z0-9\u00c0-\u1fff\u3040-\uffff]+/)
     .filter((word) => word && !FILLERS.has(word))
     .map((word) => SAME_WORD.reduce((result, [pattern, to]) => result.replace(pattern, to), word));

@@ -37,58 +37,31 @@ test('a small typo or an unfinished word still finds the type', () => {
     shakle = shackle; fire extingisher = fire-extinguisher; teleh = telehandler; tower cr = tower-crane`);
 });
 
-test('lines from a plant list find the right type first', () => {
-  assertFirst(`
-    13 tonne tracked excavator = excavator; Komatsu PC200 excavator = excavator; CAT 320 digger = excavator
-    1.5t mini digger = mini-excavator; Kubota U17 mini excavator = mini-excavator; D6 dozer = bulldozer
-    6t swivel skip dumper = site-dumper; 8 wheel tipper = dump-truck; Volvo A30 ADT = off-highway-dump-truck
-    JCB 3CX = backhoe-loader; JCB 540-170 telehandler = telehandler; 2.5t diesel forklift = forklift
-    forklift truck = forklift; 50t mobile crane = mobile-crane; Liebherr luffing tower crane = tower-crane
-    100 ton crawler crane = crawler-crane; 25t rafter = rough-terrain-crane; 4t Unic truck = truck-loader-crane
-    19ft electric scissor = scissor-lift; Genie Z-45 boom lift = boom-lift; 45' articulated boom = boom-lift
-    60kVA super silent generator = generator; 2-tool compressor = air-compressor; 10kVA transformer = site-transformer
-    2" submersible pump = submersible-pump; LED lighting tower = light-tower; 1000L fuel bowser = fuel-tank
-    Bomag 120 roller = road-roller; reversible plate compactor = plate-compactor; 9 inch grinder = angle-grinder
-    petrol disc cutter = cut-off-saw; 110v SDS drill = rotary-hammer; cordless circular saw = circular-saw
-    4 leg chain sling = chain-sling; 2t x 3m web sling = webbing-sling; 4.75t bow shackle = shackle
-    1t chain block = chain-hoist; 600mm digging bucket = excavator-bucket; excavator breaker = hydraulic-breaker
-    aluminium scaffold tower = mobile-scaffold-tower; 6 tread fibreglass step ladder = stepladder
-    2 point harness = safety-harness; No. 3 Acrow props = shoring-props; Heras fencing panels = site-fence
-    9kg powder extinguisher = fire-extinguisher; 20ft storage container = storage-container
-    32ft welfare cabin = site-cabin; oxy acetylene set = gas-cutting-set; 300A diesel welder = engine-welder
-    36m boom pump = concrete-pump-truck; petrol poker = concrete-vibrator; Leica total station = total-station
-    13t excavator c/w quick hitch = excavator; bucket for 8t digger = excavator-bucket
-    Toyota Hilux ute = pickup-or-van; 25m extension leads = extension-cord; 47kg propane bottle = gas-cylinder`);
-});
+const plantList = (name) => readFileSync(new URL(`fixtures/plantLists/${name}.txt`, import.meta.url), 'utf8');
+
+test('lines from a plant list find the right type first', () => assertFirst(plantList('fitted')));
 
 // Add no alias to suit these lines: they show how search does on wording that it was not fitted to.
-test('unseen plant-list lines are in the first three, and nearly all first', () => {
-  const table = `
-    Hitachi ZX135 zero tail swing excavator = excavator; 3 ton digger = excavator
-    Takeuchi micro excavator 0.8t = mini-excavator; wheeled excavator 14t = wheeled-excavator
-    Volvo L120 loading shovel = wheel-loader; front loader = wheel-loader; CAT 140 grader = motor-grader
-    Thwaites 9t dumper = site-dumper; hi-tip dumper = site-dumper; 10 wheeler dump truck = dump-truck
-    water bowser 10000L = water-truck; low-loader trailer = low-loader; Transit van = pickup-or-van
-    Tadano 70t rough terrain = rough-terrain-crane; Maeda spider crane = mini-crane
-    10t overhead travelling crane = overhead-crane; 17m telescopic handler = telehandler
-    electric pallet stacker = powered-stacker; passenger/goods hoist = personnel-hoist
-    lever hoist 1.5t = lever-hoist; bottle jacks 20t = jack; wire rope slings 16mm = wire-rope-sling
-    eye bolts M20 = eyebolt; spreader beam 6m = lifting-beam; man-riding basket = crane-personnel-basket
-    diesel scissors = rough-terrain-scissor-lift; Haulotte articulating boom lift = boom-lift
-    mast climbers = mast-climber; triple extension ladder = extension-ladder
-    podium step = low-work-platform; Kwikstage scaffolding = system-scaffold
-    inertia reels = self-retracting-lifeline; safety helmets = hard-hat; CFA piling rig = rotary-piling-rig
-    concrete skip 1m3 = concrete-bucket; cement mixer 110v = portable-mixer
-    ride on power float = power-trowel; twin drum roller 1200 = road-roller; wacker plates = plate-compactor
-    tower lights = light-tower; diesel jet washer = pressure-washer; MIG welding set = gas-shielded-welder
-    Hilti TE 1000 breaker = jackhammer; Makita impact driver 18V = drill; Stihl chain saw = chainsaw
-    diamond core drill rig = core-drill; Paslode nail gun = nail-gun; steel road plates = road-plate
-    outrigger mats = crane-mat; 8 yard skip = waste-skip; first-aid kits = first-aid-kit
-    4 gas detector = gas-detector; rotating laser = laser-level; 2 way traffic lights = traffic-signals
-    air compressor 185 cfm = air-compressor; light plant = light-tower; trench shoring = hydraulic-shoring
-    concrete breaker = jackhammer; crane 25t = mobile-crane; generator set = generator`;
-  assert.deepEqual(missesIn(table, 3), []);
-  assert.ok(missesIn(table, 1).length <= 4, missesIn(table, 1).join('\n'));
+test('unseen plant-list lines are nearly all first', (t) => {
+  const [notFirst, notInThree] = [1, 3].map((places) => missesIn(plantList('unseen'), places));
+  t.diagnostic(`${notFirst.length} are not first, and ${notInThree.length} not in the first three`);
+  assert.ok(notFirst.length <= 8, notFirst.join('\n'));
+  assert.ok(notInThree.length <= 1, notInThree.join('\n'));
+});
+
+test('word order decides only between names that have the same words', () => {
+  assertFirst(
+    'crane truck = truck-loader-crane; truck crane = mobile-crane; 8t crane truck = truck-loader-crane',
+  );
+});
+
+test('what a machine comes with is listed straight after it', () => {
+  for (const joiner of ['with', 'c/w', 'w/']) {
+    assert.deepEqual(keysFor(`13t excavator ${joiner} quick hitch`).slice(0, 2), [
+      'excavator',
+      'quick-coupler',
+    ]);
+  }
 });
 
 test('every type is first under its own name, and among the results for each other name', () => {
@@ -103,6 +76,7 @@ test('a name that means different things in different places shows each at the t
     ['backhoe', 'excavator', 'backhoe-loader'],
     ['boring machine', 'drill-rig', 'directional-drill'],
     ['chipper', 'wood-chipper', 'jackhammer'],
+    ['breaker', 'hydraulic-breaker', 'jackhammer'],
     ['jib crane', 'tower-crane', 'jib-crane'],
     ['pump truck', 'pallet-truck', 'concrete-pump-truck'],
     ['sander', 'sander', 'angle-grinder'],

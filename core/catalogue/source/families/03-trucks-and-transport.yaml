@@ -95,7 +95,7 @@ types:
   pickup-or-van:
     name: Pickup or van
     category: machine
-    aliases: pickup, pickup truck, van, site van, crew truck, crew bus, service truck, car, ute, light vehicle, LV, kei truck, light van
+    aliases: pickup, pickup truck, van, site van, crew truck, crew cab, 4x4, crew bus, service truck, car, ute, light vehicle, LV, kei truck, light van
     pre_use:
       - truck-cold
       - cargo: Tools and cargo | Tied down or behind a bulkhead; nothing loose among the seats

@@ -54,7 +54,7 @@ types:
   webbing-sling:
     name: Webbing sling
     category: material
-    aliases: sling, web sling, flat sling, lifting strap, nylon strap, strop, soft sling, belt sling, nylon sling
+    aliases: sling, web sling, soft sling, flat sling, lifting strap, nylon strap, strop, belt sling, nylon sling
     pre_use:
       - tag
       - webbing!: Webbing faces and edges | No cuts, holes, snags or tears; no warning yarn showing | 1926.251(a)(6); 1926.251(e)(8); Crane 220; Crane 218
@@ -70,7 +70,7 @@ types:
   round-sling:
     name: Round sling
     category: material
-    aliases: sling, endless sling, soft sling, polyester round sling
+    aliases: sling, endless sling, polyester round sling, soft sling
     pre_use:
       - tag
       - cover!: Outer sleeve | No cut or hole that shows the core yarns | 1926.251(a)(1); Crane 220; Crane 218
@@ -251,7 +251,7 @@ types:
   vacuum-lifter:
     name: Vacuum lifter
     category: machine
-    aliases: vac lift, vacuum cups, suction lifter, glass sucker, glazing robot, slab lifter, kerb lifter
+    aliases: vac lift, vacuum cups, kerb lifter, suction lifter, glass sucker, glazing robot, slab lifter
     pre_use:
       - tag | Crane 219-2
       - pads!: Suction pads | Clean and supple, with no nicks in the sealing lips

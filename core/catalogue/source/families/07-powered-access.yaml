@@ -28,7 +28,7 @@ types:
   scissor-lift:
     name: Scissor lift
     category: machine
-    aliases: MEWP, EWP, scissors, slab scissor, electric scissor lift, scissor MEWP, scissor EWP, Genie lift, Skyjack, flying carpet, table lift, vertical kōsho sagyōsha
+    aliases: MEWP, scissors, slab scissor, EWP, electric scissor lift, scissor MEWP, scissor EWP, Genie lift, Skyjack, flying carpet, table lift, vertical kōsho sagyōsha
     pre_use:
       - ground, power-lines
       - solid-tyres!: Solid tyres and wheel fixings | No chunks missing; nuts and split pins in place

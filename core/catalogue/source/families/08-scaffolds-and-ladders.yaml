@@ -150,7 +150,7 @@ types:
   mobile-scaffold-tower:
     name: Mobile scaffold tower
     category: material
-    aliases: scaffold tower, alloy tower, access tower, mobile scaffold, rolling scaffold, baker scaffold, rolling tower
+    aliases: scaffold tower, alloy tower, access tower, BoSS tower, mobile scaffold, rolling scaffold, baker scaffold, rolling tower
     pre_use:
       - scaffold-tag
       - castors!: Castors | All locked, pinned into the legs and on firm, level ground | 1926.451(f)(3); 1926.452(w)(2); 1926.452(w)(9)
@@ -217,7 +217,7 @@ types:
   scaffold-fittings:
     name: Scaffold tubes and fittings
     category: material
-    aliases: scaffold tube, scaffold pole, scaffold couplers, scaffold clamps, scaffold clips, base plates, tankan pipe, clamp, clips
+    aliases: scaffold tube, scaffold pole, scaffold couplers, scaffold clamps, scaffold clips, couplers, base plates, tankan pipe, clamp, clips
     pre_use:
       - tubes!: Tubes | Straight and undented, with square, unsplit ends | 1926.451(f)(3)
       - bodies!: Coupler bodies and flaps | Uncracked and undistorted; hinge rivets tight

@@ -24,7 +24,7 @@ types:
   pile-driver:
     name: Pile driver
     category: machine
-    aliases: piling rig, driven piling rig, piling hammer, impact hammer, diesel hammer, drop hammer, kuiuchi-ki, three-point pile driver
+    aliases: driven piling rig, piling rig, piling hammer, impact hammer, diesel hammer, drop hammer, kuiuchi-ki, three-point pile driver
     pre_use:
       - platform | 1926.603(a)(12)
       - services, tracks, power-unit, hydraulics, mast

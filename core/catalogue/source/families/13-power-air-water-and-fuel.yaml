@@ -102,7 +102,7 @@ types:
   distribution-board:
     name: Temporary distribution board
     category: machine
-    aliases: distribution board, spider box, temporary panel, GFCI, RCD unit, builder's board, temporary switchboard, bundenban, cubicle
+    aliases: distribution board, spider box, splitter box, temporary panel, GFCI, RCD unit, builder's board, temporary switchboard, bundenban, cubicle
     pre_use:
       - enclosure!: Enclosure | Upright, dry and locked, with no holes or missing blanks
       - access: Way to the main switch | Clear, so that it can be reached at once

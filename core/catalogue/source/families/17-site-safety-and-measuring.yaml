@@ -9,7 +9,7 @@ types:
   fire-extinguisher:
     name: Fire extinguisher
     category: material
-    aliases: extinguisher, ABC extinguisher, fire point, shōkaki
+    aliases: extinguisher, ABC extinguisher, CO2 extinguisher, foam extinguisher, powder extinguisher, water extinguisher, fire point, shōkaki
     pre_use:
       - in-place | 1910.157(c)(1)
       - class!: Extinguisher type | Suits the fire risks here, with a readable label
