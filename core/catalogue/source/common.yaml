@@ -30,7 +30,7 @@ running-gear: Tracks or wheels | Tracks tensioned or tyres inflated; no deep cut
 wheels-monthly!: Wheel nuts and rims | Nuts at the maker's torque; no cracked rims, rust streaks or leaking hubs
 tyre-pressure: Lowest tyre pressure | Measured cold; matches the maker's figure for that axle | = kPa
 tread!: Shallowest tyre tread | Measured on the most worn tyre; above the road limit where you work | = mm
-towing!: Tow hitch, if towed | Coupling locks; breakaway cable, tyres and lamps sound; chocked or braked when parked
+towing!: Tow hitch, if towed | Coupling locks; breakaway cable and tyres sound; chocked or braked when parked. Repair any lamp before road use
 slew-ring!: Slew ring | Bolts all present and tight; no cracks, knocking or rocking past the maker's limit
 articulation!: Centre pivot | Seen with the engine off, pins and steering rams are secure; the lock bar is stowed for work
 outriggers!: Outriggers or stabilisers | Set as the chart requires, on pads and firm ground; pinned or locked; not sinking
@@ -64,7 +64,7 @@ cord!: Power cord and plug, if fitted | No cuts, tape or scorching; pins straigh
 cord-or-battery!: Cord or battery pack | Cord uncut with a sound plug, or pack uncracked, not swollen and latched in | 1926.404(b)(1)(iii)(C); 1926.416(e); OSH 352
 earth-leakage!: Earth-leakage breaker (RCD or GFCI) | If mains powered, the supply trips at once on the test button, then resets | OSH 352
 electrical-test: Electrical test tag, if mains powered | Earth and insulation tests are recorded and in date under the site's scheme
-wiring!: Wiring and control box | Cables unchafed and glanded; box shut and dry; earth wire tight; no scorching
+wiring!: Wiring and control box | No bare or scorched wire; the box keeps out water and fingers; the earth wire is tight
 
 # Lifting
 examination!: Statutory examination | The report or certificate that local law requires is in date, with its defects put right | LOLER 9(3)

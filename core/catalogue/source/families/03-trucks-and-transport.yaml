@@ -100,7 +100,7 @@ types:
       - truck-cold
       - cargo: Tools and cargo | Tied down or behind a bulkhead; nothing loose among the seats
       - rack!: Roof rack, if fitted | Bolted tight, with ladders and pipes clamped to it
-      - doors!: Doors and tailgate | Each latches shut
+      - doors: Doors and tailgate | Each latches shut
       - whip: Site beacon and whip flag, if required | Fixed high enough for a plant operator to see; the beacon flashes
       - coupling, truck-kit, truck-running
     monthly:

@@ -7,7 +7,7 @@ shared:
   crane-tyres:
     - wheels | 1926.1412(d)(1)(ix)
   crane-lines!: Hydraulic oil and pressure lines | No drips, bulges, hissing or worn-through covers, above all where lines flex. Top up oil that is below the mark | 1926.1412(d)(1)(iii); 1926.1412(d)(1)(iv)
-  crane-drives!: Winches and drive parts | No heavy wear or loose parts; brakes and linkages free of oil, water and dirt | 1926.1412(d)(1)(ii)
+  crane-drives: Winches and drive parts | No heavy wear or loose parts; brakes and linkages free of oil, water and dirt | 1926.1412(d)(1)(ii)
   crane-electrics: Electrical equipment | Works; cables and boxes are undamaged, clean and dry | 1926.1412(d)(1)(viii)
   crane-machinery: [crane-lines, crane-drives, crane-electrics]
   reeving!: Rope reeving and path | Reeved as the maker shows; seated in every sheave, spooled evenly and rubbing nowhere | 1926.1412(d)(1)(vi)
@@ -41,7 +41,7 @@ shared:
   dead-wraps!: Rope left on each drum | At least 2 wraps, the US minimum, at the lowest hook and boom positions; more if the maker says | 1926.1417(t)
   sheaves!: Sheaves and reeving | Reeved to the manual; sheaves turn freely, with smooth grooves and rope guards in place | 1926.1412(e)
   hook-monthly!: Hook block, close up | No cracks, twist or spread; nut locked; swivel free; latch closes the throat | 1926.1412(e)
-  electrics-monthly!: Wiring, switchboard and controller | Isolated before opening. Dry and clean inside; terminals tight; no burnt contacts or cracked insulation | 1926.1412(e)
+  electrics-monthly: Wiring, switchboard and controller | Isolated before opening. Dry and clean inside; terminals tight; no burnt contacts or cracked insulation | 1926.1412(e)
   cab-monthly: Operator's cab, if fitted | Glass gives a clear view all round; extinguisher charged and in date | 1926.1412(e); 1926.1433(d)(6)
   crane-controls-monthly!: Control adjustment | Every motion starts gently and stops in neutral, with no sticking or creep | 1926.1412(e)
   devices-monthly!: Every limiter, indicator and alarm | Each passes the maker's test, never an overload; load display matches a known weight; horn sounds | 1926.1412(e)
@@ -183,7 +183,7 @@ types:
     category: machine
     aliases: lorry loader, Hiab, boom truck, knuckle boom, articulating crane, vehicle loading crane, VLC, crane truck, Unic, cargo crane, grab lorry
     pre_use:
-      - road-check!: Vehicle road check | Brakes, steering, lights, horn, wipers, seat belts and any coupling all work; the glass gives a clear view | 1926.601(b)(14); OSH 151-75; 1926.1412(d)(1)(xii)
+      - road-check!: Vehicle road check | Brakes, steering, horn, belts and any coupling work; glass is clear; lights and wipers work if today needs them | 1926.601(b)(14); OSH 151-75; 1926.1412(d)(1)(xii)
       - crane-ground | Crane 70-3; Crane 70-5
       - legs!: Stabiliser legs | Beams locked out, legs on pads and not creeping; the truck is braked | 1926.1412(d)(1)(xiv); 1926.1415
       - crane-level, crane-clearance, crane-tyres, crane-machinery

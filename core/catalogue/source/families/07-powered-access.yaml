@@ -118,7 +118,7 @@ types:
     aliases: bucket truck, aerial device, van mount, lorry-mounted platform, truck-mounted cherry picker, travel tower, Sky Master, bucket car, MEWP, EWP
     pre_use:
       - ground, power-lines, wheels, hydraulics
-      - road-check!: Vehicle road check | Brakes, steering, lights, horn, wipers and seat belts all work; no fuel leak | 1926.601(b)(14); OSH 194-27
+      - road-check!: Vehicle road check | Brakes, steering, horn and seat belts work; no fuel leak; lights and wipers work if today needs them | 1926.601(b)(14); OSH 194-27
       - parked!: Parking brake and chocks | Brake on; wheels chocked on a slope; traffic kept from under the boom | 1926.453(b)(2)(vii)
       - outriggers | 1926.453(b)(2)(vii)
       - boom, basket

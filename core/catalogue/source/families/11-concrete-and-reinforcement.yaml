@@ -5,7 +5,7 @@ shared:
   end-hose!: Delivery hose | No kinks, bulges or wire showing; held by its safety strap; no metal fitting on a hanging end | OSH 171-2
   catcher!: Ball catcher | At hand and undamaged, and locks on to the end of the line for cleaning out | OSH 171-2
   signals!: Signals with the hose crew | Agreed with one named signaller; any radio is clear both ways | OSH 171-2
-  water-box!: Water box cover | Fixed shut over the pistons, with the box filled. Never open it with the pump running
+  water-box!: Water box cover | Fixed shut over the pistons. Fill the box before starting, and never open it with the pump running
   blow-out!: Blow-out cap, if air is used | Its gauge and vent valve work; air hose joints are locked so that they cannot part | 1926.702(e)
   pipe-wall!: Thinnest pipe wall | Gauged at bends and reducers; above the maker's minimum for the pump's pressure | = mm
   wear-plate: Wear plate and cutting ring | Locked off, with the accumulator dumped. The gap is within the maker's limit
@@ -22,7 +22,7 @@ types:
     pre_use:
       - wheels | 1926.601(b)(14)
       - power-unit, hydraulics, placing-boom, pipeline, end-hose, catcher, grate, water-box
-      - road-check!: Vehicle road check | Service, parking and emergency brakes, clutch, steering, lights, horn, wipers and seat belts all work | 1926.601(b)(14); OSH 170
+      - road-check!: Vehicle road check | Every brake, the clutch, steering, horn and seat belts work; lights and wipers work if today needs them | 1926.601(b)(14); OSH 170
       - power-lines, outriggers, remote
       - unfolding!: Boom movement on signal | On the signals agreed with the hose crew, each section and the slew move smoothly and hold on release | OSH 171-2
       - emergency-stop | 1926.601(b)(14)

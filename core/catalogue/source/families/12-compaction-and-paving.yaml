@@ -209,8 +209,8 @@ types:
       - tank!: Binder tank | No leaks, and no water in hot binder; lid latched; the binder covers the heating tubes before a burner is lit
       - lance!: Spray bar, lance and hoses | Seen cold and with no pressure, they have no cracks, bulges or loose joints
       - lpg, cab-extinguisher, small-engine
-      - cab!: Cab, if truck-mounted | Seat belts latch; glass and mirrors give a clear view; wipers and controls work | 1926.601(b)(14)
-      - signals!: Lights and horn, if on a vehicle | Lamps and beacon work; the horn and any reversing alarm are heard above site noise | 1926.601(b)(14); OSH 151-75
+      - cab!: Cab, if truck-mounted | Seat belts latch; controls work; glass and mirrors give a clear view; wipers work if today needs them | 1926.601(b)(14)
+      - signals!: Lights and horn, if on a vehicle | The horn and any reversing alarm are heard above site noise; lamps work if today needs them | 1926.601(b)(14); OSH 151-75
       - carrier!: Brakes and steering, if on a vehicle | At walking pace it steers and stops straight; parking and emergency brakes hold | 1926.601(b)(14); OSH 151-75
       - temperature!: Binder thermometer | Works, and reads within the product's spraying range
       - cut-off!: Spray valve | Aimed into a tray with everyone clear, it shuts off at once

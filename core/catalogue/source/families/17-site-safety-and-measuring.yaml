@@ -352,7 +352,7 @@ types:
       - service: Emptying record | Serviced as often as its use needs
       - vent: Vent pipe | Fixed and unblocked, so that the cubicle airs
       - light: Toilet light, if fitted | Works for use after dark
-      - skids!: Skids and lifting points | Uncracked
+      - skids: Skids and lifting points | Uncracked
       - number: Number of toilets | Enough for the people now on site
   general-machine:
     name: Other machine
