@@ -7,10 +7,10 @@ const BATCH_SIZE = 500;
 const LISTED = [
   ...['id', 'machine_id', 'kind', 'method', 'status', 'period', 'superseded_by', 'result', 'ng_items'],
   ...['performed_at', 'claimed_at', 'submitted_at', 'received_at', 'inspector_name', 'passes_open_fault'],
-  ...['approver_name', 'approved_at', 'return_reason', 'guidance'],
+  ...['approver_name', 'approved_at', 'return_reason', 'guidance', 'report_ids'],
 ];
 
-const { all, first } = rowCodec({ json: ['ng_items', 'answers', 'trail', 'covers'] });
+const { all, first } = rowCodec({ json: ['ng_items', 'report_ids', 'answers', 'trail', 'covers'] });
 
 /** The machines that are at the site, or ever were. */
 const machineIdsOf = (db, siteId) =>
@@ -20,24 +20,56 @@ const machineIdsOf = (db, siteId) =>
     .where('site_id', '=', siteId)
     .union(db.selectFrom('machines').select('id as machine_id').where('site_id', '=', siteId));
 
-/** The faults that began before `end`, or belong to an inspection that did, and still stood at `start`. */
+/** The faults that began before `end` and still stood at `start`, by the repairer's date or by the server's. */
 const faultIdsOf = (db, { siteId, start, end }) =>
   db
     .selectFrom('reports')
-    .leftJoin('inspections', 'inspections.id', 'reports.inspection_id')
     .leftJoin('corrections', 'corrections.fault_id', 'reports.fault_id')
     .select('reports.fault_id')
     .where(IN_ANY_STATE)
     .where('reports.machine_id', 'in', machineIdsOf(db, siteId))
-    .where((eb) => eb('reported_at', '<', end).or('performed_at', '<', end))
-    .where((eb) => eb('state', '=', 'open').or('reported_at', '>=', start).or('corrected_at', '>=', start));
+    .where('reported_at', '<', end)
+    .where((eb) =>
+      eb('state', '=', 'open')
+        .or('reported_at', '>=', start)
+        .or('corrected_at', '>=', start)
+        .or('corrections.received_at', '>=', start),
+    );
 
-/** Every machine that was ever at the site, with their stays, and their faults between two times. */
-export async function readMachineHistories(db, window) {
+/** Reports of other faults that inspections name: a copy may keep an old fault, and an edit add a late one. */
+async function findNamedOutside(db, window) {
+  const naming = await all(
+    db
+      .selectFrom('inspections')
+      .select('report_ids')
+      .where('site_id', '=', window.siteId)
+      .where('performed_at', '>=', window.start)
+      .where('performed_at', '<', window.end)
+      .where('report_ids', '<>', '[]'),
+  );
+  const named = new Set(naming.flatMap((row) => row.report_ids));
+  const inside = await db
+    .selectFrom('reports')
+    .select('id')
+    .where('fault_id', 'in', faultIdsOf(db, window))
+    .execute();
+  for (const { id } of inside) named.delete(id);
+  return [...named];
+}
+
+/**
+ * Every machine that was ever at the site, with their stays, and their faults between two times.
+ * `withNamed` adds the faults of any other time that the inspections between them name.
+ */
+export async function readMachineHistories(db, window, { withNamed }) {
   const machineIds = machineIdsOf(db, window.siteId);
+  const named = withNamed ? await findNamedOutside(db, window) : [];
+  const faultIds = faultIdsOf(db, window).$if(named.length > 0, (query) =>
+    query.union(db.selectFrom('reports').select('fault_id').where('id', 'in', named)),
+  );
   const rowsOf = (table, column, ids, order) =>
     all(db.selectFrom(table).selectAll().where(column, 'in', ids).orderBy(order));
-  const ofFaults = (table, order) => rowsOf(table, 'fault_id', faultIdsOf(db, window), order);
+  const ofFaults = (table, order) => rowsOf(table, 'fault_id', faultIds, order);
   return {
     machines: await db
       .selectFrom('machines')

@@ -13,12 +13,11 @@ export const includesDay = (span, day) => span.from <= day && day <= span.to;
 /** A report stands from its day to the day that the repairer gave for the first correction of it. */
 function datedReport(report, corrections, timeZone) {
   const from = dayOf(report.reported_at, timeZone);
-  const repairDays = corrections
-    .filter(({ covers }) => covers.includes(report.id))
-    .map((each) => each.corrected_at);
-  const repaired = repairDays.sort()[0] ?? NOT_YET;
+  const covering = corrections.filter(({ covers }) => covers.includes(report.id));
+  const earliest = (field) => covering.map((each) => each[field]).sort()[0] ?? NOT_YET;
+  const [repaired, cleared_at] = [earliest('corrected_at'), earliest('received_at')];
   const repeats_id = report.id === report.fault_id ? null : report.fault_id;
-  return { ...report, repeats_id, from, to: repaired > from ? repaired : from };
+  return { ...report, repeats_id, cleared_at, from, to: repaired > from ? repaired : from };
 }
 
 /** A stay ends in a move when the next begins at that instant, and otherwise in retirement. */
@@ -69,12 +68,26 @@ export const marksOn = (day, reports, site) => ({
   stopped: reports.some((report) => isStopUse(report) && includesDay(report, day)),
 });
 
-/** The faults that stood at some time in the span, and any other that these inspections' answers name. */
-export function faultsDuring(machine, span, inspections = []) {
-  const named = new Set(inspections.flatMap(({ answers }) => answers.map((answer) => answer.fault_id)));
-  return machine.faults.filter((fault) =>
-    fault.reports.some((report) => overlaps(report, span) || named.has(report.id)),
-  );
+/** "Passes an open fault" goes by what the server knew, whatever date the repairer gave later. */
+const mayHavePassed = ({ passes_open_fault, received_at }, report) =>
+  passes_open_fault && report.reported_at <= received_at && received_at <= report.cleared_at;
+
+const repeatsLast = (report, last) =>
+  report.severity === last?.severity && report.cleared_at === last.cleared_at;
+
+/**
+ * The faults that stood at some time in the span, or that the machine's records in it refer to. A repeat
+ * from another time is left out, unless it changed the fault's severity or opened it again.
+ */
+export function faultsDuring(machine, span, records) {
+  const named = new Set(records.flatMap((record) => record.report_ids));
+  const isReferredTo = (report) =>
+    named.has(report.id) || records.some((record) => mayHavePassed(record, report));
+  const isWorthListing = (report, index, reports) =>
+    includesDay(span, report.from) || named.has(report.id) || !repeatsLast(report, reports[index - 1]);
+  return machine.faults
+    .filter(({ reports }) => reports.some((report) => overlaps(report, span) || isReferredTo(report)))
+    .map((fault) => ({ ...fault, reports: fault.reports.filter(isWorthListing) }));
 }
 
 /** The faults that were open when a day ended, with the severity that they had then. */

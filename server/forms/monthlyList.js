@@ -100,8 +100,8 @@ function addItems(pages, { printTime }, span, entries) {
       record.answers.map(itemCells).forEach(table.addRow);
     }
     for (const fault of faults) {
-      const title = `Fault: ${isolated(fault.item_text)} · ${describeFaultStatus(fault)}`;
-      table.addNote(joined([title, describeReports(fault, span, printTime), describeCorrections(fault)]));
+      const title = `Fault: ${isolated(fault.item_text)} · ${describeFaultStatus(fault)} when printed`;
+      table.addNote(joined([title, describeReports(fault, printTime), describeCorrections(fault)]));
     }
   }
 }
@@ -118,6 +118,7 @@ async function* answerRows(source) {
 
 export const monthlyList = {
   landscape: false,
+  listsFaults: true,
 
   async layOut(pages, source) {
     let isEmpty = true;

@@ -38,7 +38,7 @@ function dayCell(day, { machine, record, reports }, { site, today }) {
   };
 }
 
-function addGrid(pages, source, { span, machines, inspections }) {
+function addGrid(pages, source, { span, machines, recordsOf }) {
   const days = Array.from({ length: countDays(span.from, span.to) }, (_, index) => addDays(span.from, index));
   const dayColumn = (day) => ({
     name: `${Number(day.slice(8))}\n${formatDay(day).slice(0, 2)}`,
@@ -47,24 +47,21 @@ function addGrid(pages, source, { span, machines, inspections }) {
   });
   const columns = [{ name: 'Machine', share: 6.5 }, ...days.map(dayColumn)];
   const table = startTable(pages, { heading: formatMonth(span.month), note: LEGEND, columns });
-  const counting = new Map(
-    inspections.filter(counts).map((each) => [`${each.machine_id} ${each.day}`, each]),
-  );
   for (const machine of machines) {
     const reports = reportsDuring(machine, span);
+    const counting = recordsOf(machine).filter(counts);
     const cellOn = (day) =>
-      dayCell(day, { machine, reports, record: counting.get(`${machine.id} ${day}`) }, source);
+      dayCell(day, { machine, reports, record: counting.find((each) => each.day === day) }, source);
     table.addRow([machineCell(machine), ...days.map(cellOn)]);
   }
 }
 
-function addChecks(pages, { printTime }, { span, machines, inspections }) {
-  const byMachine = groupBy(inspections, (each) => each.machine_id);
+function addChecks(pages, { printTime }, { span, machines, recordsOf }) {
   addTable(pages, {
     heading: `Checks, ${formatMonth(span.month)}`,
     follows: true,
     whenEmpty: NO_CHECKS,
-    records: machines.flatMap((machine) => byMachine.get(machine.id) ?? []),
+    records: machines.flatMap(recordsOf),
     columns: [
       { name: 'Machine', share: 9, cell: (each) => each.machine.mgmt_no },
       { name: 'Performed', share: 10, cell: (each) => printTime(each.performed_at) },
@@ -79,18 +76,18 @@ function addChecks(pages, { printTime }, { span, machines, inspections }) {
   });
 }
 
-function addFaults(pages, { printTime }, { span, machines }) {
+function addFaults(pages, { printTime }, { span, machines, recordsOf }) {
   addTable(pages, {
     heading: `Faults, ${formatMonth(span.month)}`,
     follows: true,
     whenEmpty: 'No faults were reported or open in this period.',
     records: machines.flatMap((machine) =>
-      faultsDuring(machine, span).map((fault) => ({ ...fault, machine })),
+      faultsDuring(machine, span, recordsOf(machine)).map((fault) => ({ ...fault, machine })),
     ),
     columns: [
       { name: 'Machine', share: 13, cell: (fault) => machineCell(fault.machine) },
       { name: 'Item', share: 14, cell: (fault) => fault.item_text },
-      { name: 'Report', share: 34, cell: (fault) => describeReports(fault, span, printTime) },
+      { name: 'Report', share: 34, cell: (fault) => describeReports(fault, printTime) },
       { name: 'Correction', share: 28, cell: (fault) => describeCorrections(fault) || 'None' },
       { name: 'Status when printed', share: 11, cell: describeFaultStatus },
     ],
@@ -112,6 +109,7 @@ const CSV_COLUMNS = {
 
 export const preWorkList = {
   landscape: true,
+  listsFaults: true,
 
   async layOut(pages, source) {
     let isEmpty = true;
@@ -120,8 +118,9 @@ export const preWorkList = {
       const machines = source.machinesDuring(span, inspections);
       if (machines.length === 0) continue;
       isEmpty = false;
-      for (const addPart of [addGrid, addChecks, addFaults])
-        addPart(pages, source, { span, machines, inspections });
+      const byMachine = groupBy(inspections, (each) => each.machine_id);
+      const month = { span, machines, recordsOf: (machine) => byMachine.get(machine.id) ?? [] };
+      for (const addPart of [addGrid, addChecks, addFaults]) addPart(pages, source, month);
     }
     if (isEmpty) addNotice(pages, NO_CHECKS);
   },

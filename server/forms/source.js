@@ -21,7 +21,7 @@ function monthsOf(span, today) {
 }
 
 /** All that a form reads of one site and period. */
-export async function openSource(db, request) {
+export async function openSource(db, request, { listsFaults }) {
   const { site, from, to, printedAt } = request;
   const zone = site.time_zone;
   const today = dayOf(printedAt, zone);
@@ -31,8 +31,7 @@ export async function openSource(db, request) {
     start: instantAfter(span.from, -ZONE_SLACK_DAYS),
     end: instantAfter(span.to, 1 + ZONE_SLACK_DAYS),
   });
-  // From the first of the month, as a monthly correction copy may keep the faults of its original.
-  const histories = await readMachineHistories(db, windowAround({ from: `${from.slice(0, 7)}-01`, to }));
+  const histories = await readMachineHistories(db, windowAround({ from, to }), { withNamed: listsFaults });
   const machines = buildHistories(histories, site);
   const machineById = new Map(machines.map((machine) => [machine.id, machine]));
   const dayFor = ({ kind, period, performed_at }) =>
@@ -54,9 +53,9 @@ export async function openSource(db, request) {
     span: { from, to },
     months: monthsOf({ from, to }, today),
 
-    /** A time as a page prints it, and as a spreadsheet reads it. */
-    printTime: (time) => time && formatDateTime(time, zone),
-    cellTime: (time) => time && `${dayOf(time, zone)} ${formatTime(time, zone)}`,
+    /** A time as a page prints it, and as a spreadsheet reads it. `Date.parse` is the quickest parser. */
+    printTime: (time) => time && formatDateTime(Date.parse(time), zone),
+    cellTime: (time) => time && `${dayOf(Date.parse(time), zone)} ${formatTime(Date.parse(time), zone)}`,
 
     /** Each has its `day` and `machine`. The filter is `{kind, include}`. */
     inspections,

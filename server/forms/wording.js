@@ -2,7 +2,6 @@
 import { describeStatus, reviewMarks } from '@eqi/core/inspections';
 import { formatDay } from '@eqi/core/periods';
 import { FAULT_STATUS_NAMES, RESULT_NAMES, SEVERITY_NAMES } from '@eqi/core/words';
-import { includesDay } from './history.js';
 import { isolated } from './pdf/direction.js';
 
 export const joined = (parts, separator = '\n') => parts.filter(Boolean).join(separator);
@@ -33,10 +32,8 @@ export const statusCell = (inspection) => ({
 
 const commentOrPhotos = (comment) => (comment ? isolated(comment) : 'see its photos');
 
-/** A fault's first report, and its repeats within the span. */
-export const describeReports = (fault, span, printTime) =>
+export const describeReports = (fault, printTime) =>
   fault.reports
-    .filter((report, index) => index === 0 || includesDay(span, report.from))
     .map(({ reported_at, reported_by_name, severity, comment }, index) => {
       const what = `${index === 0 ? 'Reported' : 'Seen again'} ${printTime(reported_at)} by ${isolated(reported_by_name)}`;
       return `${what}. ${SEVERITY_NAMES[severity]}: ${commentOrPhotos(comment)}`;

@@ -66,7 +66,10 @@ const partsOf = remembering((family) =>
   })),
 );
 
-export const latinFont = (weight) => openMain('noto-sans', 'NotoSans', weight);
+const latinFonts = {};
+
+/** Asked for at every word of a form, so it has a quicker memory of its own. */
+export const latinFont = (weight) => (latinFonts[weight] ??= openMain('noto-sans', 'NotoSans', weight));
 
 function* candidatesFor(text, weight) {
   const script = SHAPED_SCRIPTS.find(({ letters }) => letters.test(text));
