@@ -47,9 +47,10 @@ export async function serve(standIn, { method, url, headers, data }) {
 
 /**
  * An axios adapter, with `setUp(false)` for no signal. `meddle(request, deliver)` stands between the
- * link and the server: it gives the reply, or never settles to lose it.
+ * link and the server: it gives the reply, or never settles to lose it. `jitter` is the share by which
+ * each crossing may be shorter or longer.
  */
-export function createLink({ clock, standIn, roundTripMs, meddle = (request, deliver) => deliver() }) {
+export function createLink({ clock, standIn, roundTripMs, jitter = 0, meddle }) {
   const upload = createPipe(clock, 1_000_000);
   const download = createPipe(clock, 4_000_000);
   const waiting = [];
@@ -58,16 +59,18 @@ export function createLink({ clock, standIn, roundTripMs, meddle = (request, del
   let outage = 0;
   let up = true;
 
+  const cross = () => clock.sleep((roundTripMs / 2) * (1 + jitter * (2 * clock.random() - 1)));
+
   async function exchange(config) {
     const began = outage;
     const lostIfDropped = () => began !== outage && NEVER;
     if (idle > 0) idle -= 1;
     else await clock.sleep(HANDSHAKE_ROUND_TRIPS * roundTripMs);
     await upload(sizeOf(config.data));
-    await clock.sleep(roundTripMs / 2).then(lostIfDropped);
+    await cross().then(lostIfDropped);
     const response = await meddle(config, () => clock.track(serve(standIn, config)));
     await download(sizeOf(response.data));
-    await clock.sleep(roundTripMs / 2).then(lostIfDropped);
+    await cross().then(lostIfDropped);
     idle += 1;
     return { ...response, config };
   }
