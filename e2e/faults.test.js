@@ -7,7 +7,6 @@ import {
   choosePhotos,
   drawnSize,
   openChecklist,
-  reloadOnceStored,
   startWithCrane,
   takePhoto,
   tick,
@@ -104,7 +103,7 @@ test('a hose that bursts with no signal is reported, shows everywhere after a re
   await screenshot('report-blocked-320');
   await tick(page, 'Stop use');
   await comment(page).fill('Burst at the boom foot');
-  await reloadOnceStored(page, 'Burst at the boom foot');
+  await page.reload();
   assert.equal(await comment(page).inputValue(), 'Burst at the boom foot');
   await tap(page, 'Send report');
   await shown(page, /Tell your supervisor in person/).waitFor();

@@ -8,7 +8,6 @@ import {
   drawnSize,
   openChecklist,
   photosOnPhone,
-  reloadOnceStored,
   smallPicture,
   startWithCrane,
   takePhoto,
@@ -95,7 +94,7 @@ test('P4: with no signal a photo outlives restarts, in the draft and in the queu
   await goOffline();
   await choosePhotos(page, 'Camera', [await smallPicture()]);
   await drawnSize(button(page, 'Photo 1'));
-  await reloadOnceStored(page, '"photo_ids":["');
+  await page.reload();
   await drawnSize(button(page, 'Photo 1'));
   await tap(page, 'Submit');
   await shown(page, /MC-003 saved/).waitFor();
@@ -110,7 +109,7 @@ test('P4: with no signal a photo outlives restarts, in the draft and in the queu
   assert.equal((await storedFaults())[0].photos[0].uploaded, true);
 });
 
-test('another phone says that a photo is on its way, or needs a connection, and then draws it', async (t) => {
+test('another phone says that a photo is on its way, or why it can’t be fetched, and then draws it', async (t) => {
   const { page, standIn, world, openPhone } = await openReport(t);
   const photoRequests = (method) => (request) =>
     request.method === method && request.url.startsWith('/api/photos');
@@ -131,9 +130,26 @@ test('another phone says that a photo is on its way, or needs a connection, and 
   await other.page.reload();
   await shown(other.page, 'Needs a connection').waitFor();
   await other.screenshot('photo-offline');
-  standIn.switches.reset();
+
   // The app may try again by itself first, and then there is no such tile to tap.
-  const tile = other.page.getByRole('button', { name: 'Photo 1: Needs a connection' });
-  await tile.evaluateAll((tiles) => tiles.forEach((each) => each.click()));
+  const tryAgain = () =>
+    button(other.page, /^Photo 1: /).evaluateAll((tiles) => tiles.forEach((each) => each.click()));
+  standIn.switches.reset();
+  for (const [status, cause] of [
+    [403, 'No access'],
+    [404, 'Not uploaded yet'],
+    [500, 'Server problem'],
+  ]) {
+    standIn.switches.status = (request) => photoRequests('GET')(request) && status;
+    await tryAgain();
+    await shown(other.page, cause).waitFor();
+  }
+  standIn.switches.reset();
+  await tryAgain();
   await drawnSize(button(other.page, 'Photo 1'));
+
+  // The browser has the thumbnail by now, which must not pass for a connection.
+  standIn.switches.offline = photoRequests('GET');
+  await tap(other.page, 'Photo 1');
+  await shown(other.page, 'Needs a connection').waitFor();
 });

@@ -63,6 +63,66 @@ test('check 7: an inspection with a photo, made after a start with no signal, is
   );
 });
 
+test('a reload straight after a tap or Submit loses neither, though a frozen tab holds the lock', async (t) => {
+  const { page, context, stored, goOnline } = await openWithoutSignal(t, ['EX-1']);
+  const frozen = await context.newPage();
+  await frozen.goto('/app/');
+  await page.bringToFront();
+  async function reloadAfter(action) {
+    await frozen.evaluate(
+      () =>
+        new Promise((onHeld) => {
+          navigator.locks.request(
+            'eqi-storage',
+            () => new Promise((end) => onHeld(void (window.thaw = end))),
+          );
+        }),
+    );
+    await action();
+    await page.reload();
+    await frozen.evaluate(() => window.thaw());
+  }
+
+  await tap(page, 'Pick machine');
+  await tap(page, /^EX-1 ·/);
+  const count = await answerAllOk(page, { except: [1] });
+  await reloadAfter(() => answer(page, 1, 'N/A'));
+  await shown(page, `${count} of ${count} answered`).waitFor();
+  await reloadAfter(() => tap(page, 'Submit'));
+  await goOnline();
+  await page.goto('/app/');
+  await shown(page, '1 of 1').waitFor();
+  await banner(page).waitFor({ state: 'detached' });
+  assert.equal((await stored()).length, 1);
+});
+
+test('when the browser refuses every write, a stop-use report still arrives', async (t) => {
+  const { page, world, machines, goOnline, screenshot, stored } = await openWithoutSignal(t, ['EX-1']);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await tap(page, 'Pick machine');
+  await tap(page, /^EX-1 ·/);
+  await answerAllOk(page, { except: [1] });
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('No room', 'QuotaExceededError');
+    };
+  });
+  await answer(page, 1, 'NG');
+  await answer(page, 1, 'Stop use');
+  await page.getByLabel('Comment').fill('Track frame cracked');
+  await screenshot('unsaved-draft-320');
+  await tap(page, 'Submit');
+  await shown(page, /could not save it, so keep the app open/).waitFor();
+  await screenshot('unsaved-tag-out-320');
+  await goOnline();
+  await shown(page, 'The report has reached the server').waitFor();
+  await tap(page, 'Got it');
+  await shown(page, 'Not submitted').waitFor();
+  await screenshot('unsaved-submit-320');
+  const { status } = await world.admin.get(`/machines/${machines[0].id}`);
+  assert.deepEqual([status, await stored()], ['out_of_service', []]);
+});
+
 test('two tabs share one queue, and each record arrives once', async (t) => {
   const { page, context, goOnline, stored } = await openWithoutSignal(t, ['EX-1', 'EX-2']);
   const other = await context.newPage();

@@ -30,15 +30,6 @@ export async function openChecklist(page) {
   await shown(page, '1. Hydraulic hoses').waitFor();
 }
 
-/** A draft's write waits for the tabs' lock, which a script's reload can outrun. */
-export async function reloadOnceStored(page, text) {
-  await page.waitForFunction(
-    (part) => Object.values(localStorage).some((value) => value.includes(part)),
-    text,
-  );
-  await page.reload();
-}
-
 export const tick = (scope, name) => scope.getByRole('radio', { name, exact: true }).tap();
 
 export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });

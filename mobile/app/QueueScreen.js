@@ -3,19 +3,19 @@ import { counted } from '@eqi/core/words';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { StorageWarning } from '../components/home/PhoneWarnings.js';
+import { StorageWarning, UnreadableWarning } from '../components/home/PhoneWarnings.js';
 import { needsAttention } from '../components/home/QueueBanner.js';
-import { confirm } from '../components/Modal/questions.js';
+import { confirm, tell } from '../components/Modal/questions.js';
 import { Badge } from '../components/ui/Badge.js';
 import { Button } from '../components/ui/Button.js';
 import { Card } from '../components/ui/Card.js';
 import { EmptyState } from '../components/ui/EmptyState.js';
 import { List } from '../components/ui/List.js';
-import { Notice } from '../components/ui/Notice.js';
 import { Screen } from '../components/ui/Screen.js';
 import { Text } from '../components/ui/Text.js';
 import { useWorkspace, useWorkspaceState } from '../context/WorkspaceContext.js';
 import { askAboutConflict } from '../hooks/useConflictPrompt.js';
+import { describeSaveFailure } from '../hooks/useDraft.js';
 import { layout } from '../styles/theme.js';
 
 const BADGES = {
@@ -25,6 +25,8 @@ const BADGES = {
   refused: { tone: 'error', label: 'Not accepted' },
   conflict: { tone: 'warning', label: 'Conflict' },
 };
+
+const tellNotChanged = (error) => tell({ title: 'Not changed', message: describeSaveFailure(error) });
 
 function QueueItem({ item }) {
   const navigation = useNavigation();
@@ -39,7 +41,7 @@ function QueueItem({ item }) {
     if (
       await confirm({ title: `Remove ${item.title}?`, message, label: 'Remove for good', variant: 'danger' })
     ) {
-      await workspace.remove(item.id);
+      await workspace.remove(item.id).catch(tellNotChanged);
     }
   }
 
@@ -65,7 +67,7 @@ function QueueItem({ item }) {
             icon="refresh"
             busy={item.state === 'sending'}
             style={layout.fill}
-            onPress={() => workspace.retry(item.id)}
+            onPress={() => workspace.retry(item.id).catch(tellNotChanged)}
           />
         )}
         {needsAttention(item) && (
@@ -78,7 +80,6 @@ function QueueItem({ item }) {
 
 export function QueueScreen() {
   const queue = useWorkspaceState((state) => state.queue);
-  const unreadable = useWorkspaceState((state) => state.unreadable);
   const items = useMemo(() => [...queue].sort((a, b) => needsAttention(b) - needsAttention(a)), [queue]);
   return (
     <Screen title="Queued on this phone" scroll={false}>
@@ -86,17 +87,11 @@ export function QueueScreen() {
         data={items}
         header={
           <>
-            {unreadable > 0 && (
-              <Notice
-                tone="error"
-                title={`${counted(unreadable, 'stored record')} could not be read`}
-                message="The damaged data is set aside on this phone. Look for a missing check in Inspection history, and tell your supervisor."
-              />
-            )}
+            <UnreadableWarning />
             <StorageWarning />
           </>
         }
-        empty={<EmptyState icon="cloud-done-outline" title="Everything has been sent" />}
+        empty={<EmptyState icon="cloud-done-outline" title="Nothing is waiting to be sent" />}
         renderItem={({ item }) => <QueueItem item={item} />}
       />
     </Screen>

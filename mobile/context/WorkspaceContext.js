@@ -3,6 +3,7 @@ import { createContext, useContext, useEffect, useState, useSyncExternalStore } 
 import { AppState } from 'react-native';
 import { Loading, LoadFailed } from '../components/ui/EmptyState.js';
 import { watchConnection } from '../device/connection';
+import { newId } from '../device/ids';
 import { photoFiles } from '../device/photoFiles';
 import { tabs } from '../device/tabs';
 import { openWorkspace } from '../sync/workspace.js';
@@ -37,7 +38,7 @@ export function WorkspaceProvider({ children }) {
   const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {
-    const opening = openWorkspace({ storage: AsyncStorage, api, clock, photoFiles, tabs, ...account });
+    const opening = openWorkspace({ storage: AsyncStorage, api, clock, newId, photoFiles, tabs, ...account });
     opening.then(
       (opened) => setOutcome({ workspace: opened }),
       (failure) => setOutcome({ error: failure }),

@@ -8,6 +8,7 @@ export const DRAFT = {
     started_at: z.string(),
     draft: z.object({
       id: z.string(),
+      edit_id: z.string().optional(),
       reports: z.array(z.object({ id: z.string() })).optional(),
     }),
   }),

@@ -14,7 +14,7 @@ function reopenReturned(view, id) {
   const sheet = machine
     ? blankSheet(view, machine, kind, method)
     : startSheet({ machine: { ...inspection.machine, id: machine_id, site_id }, kind, items: [] });
-  return reopen(sheet, inspection);
+  return { ...reopen(sheet, inspection), edit_id: newId() };
 }
 
 /**

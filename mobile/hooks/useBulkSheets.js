@@ -1,6 +1,6 @@
 import { findPassable, passAll } from '@eqi/core/bulk';
 import { isStopUse } from '@eqi/core/faults';
-import { findBlockedItems, findReportProblem, judgeAllReadings } from '@eqi/core/sheet';
+import { findBlockedItems, judgeAllReadings } from '@eqi/core/sheet';
 import { naturalSortKey, sortedBy } from '@eqi/core/text';
 import { counted } from '@eqi/core/words';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
@@ -8,6 +8,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { announceSubmission } from '../components/checklist/SubmissionNotice.js';
 import { confirm, tell } from '../components/Modal/questions.js';
 import { useSiteView, useWorkspace, useWorkspaceState } from '../context/WorkspaceContext.js';
+import { sendReadyStopUse } from './stopUse.js';
 import { describeSaveFailure } from './useDraft.js';
 import { confirmLosingWork, settleStopUse } from './useDraftExits.js';
 import { waitForPhotos } from './useDraftPhotos.js';
@@ -24,16 +25,19 @@ const holdsStopUse = (sheet) => sheet.reports.some(isStopUse);
 
 const isUntouched = (sheet) => sheet.performed_at === null;
 
-async function settleEach(actionsList) {
-  for (const actions of actionsList) if (!(await settleStopUse(actions))) return false;
+async function settleEach(workspace, actionsList) {
+  for (const actions of actionsList) if (!(await settleStopUse(workspace, actions))) return false;
   return true;
 }
 
 /** Asks before answers are thrown away, then about any stop-use report among them. */
-export async function mayDiscard(actionsList, question) {
+export async function mayDiscard(workspace, actionsList, question) {
   const message = 'The answers given so far will be removed from this phone.';
   const isEmpty = actionsList.every((actions) => isUntouched(actions.current()));
-  return (isEmpty || (await confirm({ ...question, message, variant: 'danger' }))) && settleEach(actionsList);
+  return (
+    (isEmpty || (await confirm({ ...question, message, variant: 'danger' }))) &&
+    settleEach(workspace, actionsList)
+  );
 }
 
 /**
@@ -69,7 +73,7 @@ export function useBulkSheets(bulkId, onBlocked) {
 
   usePreventRemove(sheets.some(holdsStopUse) || saveError !== null, async ({ data }) => {
     const isSafe = !saveError || current().length === 0;
-    const mayLeave = (await settleEach(allActions())) && (isSafe || (await confirmLosingWork()));
+    const mayLeave = (await settleEach(workspace, allActions())) && (isSafe || (await confirmLosingWork()));
     if (mayLeave) navigation.dispatch(data.action);
   });
 
@@ -95,21 +99,16 @@ export function useBulkSheets(bulkId, onBlocked) {
 
   async function queueAll() {
     const all = sortedBy(current(), (sheet) => Number(!holdsStopUse(sheet)));
-    for (const sheet of all) await queueSheet(workspace, sheet);
+    try {
+      for (const sheet of all) await queueSheet(workspace, sheet);
+    } catch (error) {
+      await sendReadyStopUse(allActions());
+      throw error;
+    }
     announceSubmission(
       counted(all.length, 'inspection'),
       all.map((sheet) => sheet.id),
     );
-  }
-
-  // One machine's missing reading must not hold back another's stop-use report.
-  async function sendStopUseAhead() {
-    for (const actions of allActions()) {
-      const ready = actions
-        .current()
-        .reports.filter((report) => isStopUse(report) && !findReportProblem(report));
-      if (ready.length > 0) await actions.sendAhead(ready);
-    }
   }
 
   async function submit() {
@@ -119,7 +118,8 @@ export function useBulkSheets(bulkId, onBlocked) {
     for (const { change } of allActions()) change((sheet) => judgeAllReadings(sheet, newStamp));
     const blocked = current().find((sheet) => findBlockedItems(sheet).length > 0);
     if (blocked) {
-      await sendStopUseAhead();
+      // One machine's missing reading must not hold back another's stop-use report.
+      await sendReadyStopUse(allActions());
       onBlocked(blocked, actionsOf.get(blocked.id).review()[0]);
     } else {
       await finish('Not all were submitted', queueAll);
@@ -128,7 +128,8 @@ export function useBulkSheets(bulkId, onBlocked) {
   }
 
   async function discard() {
-    if (!(await mayDiscard(allActions(), { title: 'Discard this bulk check?', label: 'Discard' }))) return;
+    const question = { title: 'Discard this bulk check?', label: 'Discard' };
+    if (!(await mayDiscard(workspace, allActions(), question))) return;
     await finish('Not discarded', () => Promise.all(current().map(({ id }) => workspace.discardDraft(id))));
   }
 

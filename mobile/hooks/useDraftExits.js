@@ -3,20 +3,13 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { ask, confirm, tell } from '../components/Modal/questions.js';
 import { useWorkspace } from '../context/WorkspaceContext.js';
+import { heldStopUse } from './stopUse.js';
 import { describeSaveFailure } from './useDraft.js';
 import { waitForPhotos } from './useDraftPhotos.js';
 
-/** Runs `queue()`, and resolves to whether the report was stored. A failure is shown. */
-export const trySending = (queue) =>
-  queue().then(
-    () => true,
-    (error) =>
-      tell({ title: 'The report was not sent', message: describeSaveFailure(error) }).then(() => false),
-  );
-
 /** Asks about any stop-use report that leaving would hold back. Resolves to whether to go on leaving. */
-export async function settleStopUse({ current, sendAhead }) {
-  const held = () => current().reports.filter(isStopUse);
+export async function settleStopUse(workspace, { current, sendAhead }) {
+  const held = () => heldStopUse(workspace.getState().view, current());
   if (held().length === 0) return true;
   const choice = await ask({
     title: 'Send the stop-use report?',
@@ -49,7 +42,7 @@ export function useDraftExits({ draft, isStored, saveError, actions }) {
   // A ref, since a second tap can land before the first has been drawn.
   const isLeaving = useRef(false);
 
-  const settle = async () => !isStored || settleStopUse(actions);
+  const settle = async () => !isStored || settleStopUse(workspace, actions);
   const mayLeave = async () => (await settle()) && (!saveError || confirmLosingWork());
 
   usePreventRemove((isStored && draft.reports.some(isStopUse)) || saveError !== null, async ({ data }) => {

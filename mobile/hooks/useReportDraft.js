@@ -2,9 +2,8 @@ import { isStopUse } from '@eqi/core/faults';
 import { reportSchema } from '@eqi/core/schemas/faults';
 import { findReportProblem, hasDetails, readyToSend, repeatOf, startReport } from '@eqi/core/sheet';
 import { announceSubmission } from '../components/checklist/SubmissionNotice.js';
-import { tellToTagOut } from '../components/faults/TagOut.js';
 import { useWorkspace } from '../context/WorkspaceContext.js';
-import { trySending } from './useDraftExits.js';
+import { queueStopUse, succeeds } from './stopUse.js';
 import { machineOf, startDraft, useFaultDraft } from './useFaultDraft.js';
 import { newStamp } from './useSheet.js';
 
@@ -30,15 +29,15 @@ export function useReportDraft(initial) {
 
   async function queue(report) {
     const { id, machine, machine_id, site_id } = initial;
-    await workspace.report({ ...report, machine_id, site_id }, { draftId: id });
+    const store = () => workspace.report({ ...report, machine_id, site_id }, { draftId: id });
+    await (isStopUse(report) ? queueStopUse(machine, [report], store) : store());
     announceSubmission(`Fault report on ${machine.mgmt_no}`, [report.id], { isCheck: false });
-    if (isStopUse(report)) tellToTagOut(machine, [report.id]);
   }
 
   const form = useFaultDraft(initial, {
     isBlank,
     findProblem: ({ reports }) => findReportProblem(reports[0]),
-    sendAhead: ([report]) => trySending(() => queue(readyToSend(report))),
+    sendAhead: ([report]) => succeeds(queue(readyToSend(report))),
   });
   const setReport = (update) => form.change((draft) => ({ ...draft, reports: [update(draft.reports[0])] }));
 

@@ -3,12 +3,11 @@ import { parseReading } from '@eqi/core/readings';
 import * as sheets from '@eqi/core/sheet';
 import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { tellToTagOut } from '../components/faults/TagOut.js';
 import { confirm } from '../components/Modal/questions.js';
 import { useWorkspace } from '../context/WorkspaceContext.js';
 import { newId } from '../device/ids';
+import { sendAheadOfSheet } from './stopUse.js';
 import { useDraft } from './useDraft.js';
-import { trySending } from './useDraftExits.js';
 import { waitForPhotos } from './useDraftPhotos.js';
 
 export const newStamp = () => ({ id: newId(), now: new Date().toISOString() });
@@ -54,19 +53,7 @@ export function useSheet(initial) {
     // A second tap can land before the first report is stored.
     let isReporting = false;
 
-    /** Queues stop-use reports ahead of the sheet. Resolves to whether they were stored. */
-    const sendAhead = (reports) =>
-      trySending(async () => {
-        const { id, machine, machine_id, site_id } = current();
-        for (const report of reports.map(sheets.readyToSend)) {
-          await workspace.report({ ...report, machine_id, site_id, inspection_id: id });
-          await change((before) => sheets.markFiled(before, report));
-        }
-        tellToTagOut(
-          machine,
-          reports.map((report) => report.id),
-        );
-      });
+    const sendAhead = (reports) => sendAheadOfSheet(workspace, { current, change }, reports);
 
     return {
       draftId: current().id,

@@ -3,12 +3,13 @@ import { toInspection } from '@eqi/core/sheet';
 import { announceSubmission } from '../components/checklist/SubmissionNotice.js';
 import { tellToTagOut } from '../components/faults/TagOut.js';
 import { useWorkspace } from '../context/WorkspaceContext.js';
+import { sendReadyStopUse } from './stopUse.js';
 import { useDraftExits } from './useDraftExits.js';
 
 /** Queues a finished sheet, and tells the inspector to tag the machine out if it holds a stop-use report. */
 export async function queueSheet(workspace, sheet) {
   await workspace.submit(toInspection(sheet, workspace.getState().view.site.time_zone));
-  const stopping = [...sheet.filed_reports, ...sheet.reports].filter(isStopUse).map((report) => report.id);
+  const stopping = [...sheet.filed_reports, ...sheet.reports].filter(isStopUse);
   if (stopping.length > 0) tellToTagOut(sheet.machine, stopping);
 }
 
@@ -28,7 +29,10 @@ export function useSheetExits({ sheet, isStored, actions, saveError }, onBlocked
 
     submit: () =>
       exits.send('Not submitted', isComplete, async () => {
-        await queueSheet(workspace, actions.current());
+        await queueSheet(workspace, actions.current()).catch(async (error) => {
+          await sendReadyStopUse([actions]);
+          throw error;
+        });
         announceSubmission(sheet.machine.mgmt_no, [sheet.id]);
       }),
 

@@ -12,7 +12,9 @@ export function useSignOut() {
       queue.length > 0
         ? {
             title: `${counted(queue.length, 'record')} not sent yet`,
-            message: 'Unsent work stays on this phone, and is sent only after you sign in here again.',
+            message: queue.some((item) => item.unsaved)
+              ? 'This phone could not save a stop-use report. If you sign out, it will not be sent.'
+              : 'Unsent work stays on this phone, and is sent only after you sign in here again.',
             label: 'Sign out anyway',
             variant: 'danger',
           }

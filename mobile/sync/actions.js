@@ -1,27 +1,36 @@
 // What a worker can do to the queue. Each action is one write, so a kill leaves all of it or none.
+import { isStopUse } from '@eqi/core/faults';
 import { groupUnsent, isUnsent, stepOf } from '../database/records.js';
 import {
   addCorrection,
   addInspection,
   addReport,
+  reportsOf,
   setStar,
   settleConflict,
   withoutProblem,
 } from './compose.js';
+import { createOrder } from './inOrder.js';
 import { laterOf } from './inspectionOverlay.js';
 import { isStopUseStep } from './order.js';
 
-export function createActions({ clock, outbox, drafts, sender, getSnapshot, getView, onChange }) {
+export function createActions({ clock, newId, outbox, drafts, sender, getSnapshot, getView, onChange }) {
+  const inOrder = createOrder();
   const now = () => new Date(clock.now()).toISOString();
 
-  function knownReports() {
+  /** The reports that are queued or stored, and the photos that the server awaits but no step delivers. */
+  function faultsSoFar() {
     const { faults = [], returned = [] } = getSnapshot() ?? {};
-    return [
-      ...outbox.steps().flatMap(({ step }) => (step.type === 'report' ? step.body : [])),
-      ...[...faults, ...returned.flatMap((inspection) => inspection.faults)].flatMap(
-        (fault) => fault.reports,
-      ),
-    ];
+    const stored = [...faults, ...returned.flatMap((inspection) => inspection.faults)];
+    const steps = outbox.steps().map(({ step }) => step);
+    const isAwaited = ({ id, uploaded }) => !uploaded && !steps.some((step) => step.id === id);
+    return {
+      known: [
+        ...steps.flatMap((step) => (step.type === 'report' ? step.body : [])),
+        ...stored.flatMap((fault) => fault.reports),
+      ],
+      awaited: faults.flatMap((fault) => fault.photos.filter(isAwaited)),
+    };
   }
 
   function storedSummary(id) {
@@ -30,7 +39,8 @@ export function createActions({ clock, outbox, drafts, sender, getSnapshot, getV
     return laterOf(stepOf(outbox.get(id), 'inspection')?.reply, downloaded);
   }
 
-  async function queue({ id, site_id, machine_id }, addSteps, draftId) {
+  /** Gives the change that adds steps to the record of this work. */
+  function adding({ id, site_id, machine_id }, addSteps, draftId) {
     const { mgmt_no = 'Machine', name = '' } = getView()?.machineById(machine_id) ?? {};
     // If the app is killed before the draft is removed, its stamp shows that this record replaced it.
     const about = {
@@ -40,42 +50,60 @@ export function createActions({ clock, outbox, drafts, sender, getSnapshot, getV
       machine: { mgmt_no, name },
       draft_stamp: drafts.stampOf(draftId),
     };
-    await outbox.update(id, (stored) => {
+    return (stored) => {
       const before = stored?.steps ?? [];
-      const steps = addSteps(before);
+      const steps = addSteps(before, { ...faultsSoFar(), newId });
       return steps === before ? stored : { ...about, queued_at: now(), steps };
+    };
+  }
+
+  const withReport = (report) => (steps, context) => addReport(steps, report, context);
+
+  /** If storage refuses the work this rejects and the draft stays, but its stop-use `reports` still go. */
+  function queue(work, addSteps, { draftId, reports = [] } = {}) {
+    const change = adding(work, addSteps, draftId);
+    return inOrder('queue', async () => {
+      let finishing;
+      try {
+        // New work leaves out the reports that are known, so those must be safe first.
+        await outbox.saveUnsaved();
+        await outbox.add(work.id, change);
+        finishing = draftId && drafts.finish(draftId).catch(() => {});
+      } catch (error) {
+        for (const report of reports.filter(isStopUse))
+          await outbox.addUnsaved(report.id, adding(report, withReport(report)));
+        throw error;
+      } finally {
+        sender.flush();
+        onChange();
+      }
+      await finishing;
     });
-    sender.flush();
-    const finishing = draftId && drafts.finish(draftId).catch(() => {});
-    onChange();
-    await finishing;
   }
 
   async function changeItem(id, change) {
-    for (const record of groupUnsent(outbox.list()).get(id) ?? [])
-      await outbox.updateSteps(record.id, change);
-    sender.hurry();
-    onChange();
+    try {
+      for (const record of groupUnsent(outbox.list()).get(id) ?? [])
+        await outbox.updateSteps(record.id, change);
+    } finally {
+      sender.hurry();
+      onChange();
+    }
   }
 
   return {
     submit: (inspection) =>
       queue(
         inspection,
-        (steps) =>
-          addInspection(steps, inspection, {
-            known: knownReports(),
-            stored: storedSummary(inspection.id),
-            now: now(),
-          }),
-        inspection.id,
+        (steps, context) =>
+          addInspection(steps, inspection, { ...context, stored: storedSummary(inspection.id), now: now() }),
+        { draftId: inspection.id, reports: reportsOf(inspection) },
       ),
 
-    report: (report, { draftId } = {}) =>
-      queue(report, (steps) => addReport(steps, report, knownReports()), draftId),
+    report: (report, { draftId } = {}) => queue(report, withReport(report), { draftId, reports: [report] }),
 
     correct: (correction, { draftId } = {}) =>
-      queue(correction, (steps) => addCorrection(steps, correction), draftId),
+      queue(correction, (steps) => addCorrection(steps, correction), { draftId }),
 
     async setFavorite(machineId, starred) {
       const { site_id } = getView().machineById(machineId);

@@ -5,15 +5,12 @@ import { newStamp } from '../database/entries.js';
 
 const newStep = (type, id, body) => ({ type, id, stamp: newStamp(), body });
 
-const withPhotos = (step, ownerKind) => [
-  step,
-  ...(step.body.photo_ids ?? []).map((id) =>
-    newStep('photo', id, { owner_kind: ownerKind, owner_id: step.id }),
-  ),
-];
+const photoStep = ({ id, owner_kind, owner_id }) => newStep('photo', id, { owner_kind, owner_id });
 
-const newId = () =>
-  'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () => Math.floor(Math.random() * 16).toString(16));
+const withPhotos = (step, owner_kind) => [
+  step,
+  ...(step.body.photo_ids ?? []).map((id) => photoStep({ id, owner_kind, owner_id: step.id })),
+];
 
 const says = (known, report) =>
   known.severity === report.severity && (known.comment ?? '').trim() === (report.comment ?? '').trim();
@@ -22,7 +19,7 @@ const says = (known, report) =>
  * `known` lists the reports that are queued or stored. A report never changes once queued, so one that
  * was edited since goes as a repeat that carries the edit.
  */
-function reportSteps(typed, known) {
+function newReportSteps(typed, { known, newId }) {
   const report = { ...typed, photo_ids: typed.photo_ids ?? [] };
   if (!known.some(({ id }) => id === report.id))
     return withPhotos(newStep('report', report.id, report), 'fault');
@@ -36,9 +33,15 @@ function reportSteps(typed, known) {
   return withPhotos(newStep('report', id, { ...repeat, comment, photo_ids }), 'fault');
 }
 
+/** A report that went from memory can outlive the app while its photos don't. `awaited` lists those. */
+const reportSteps = (report, context) => [
+  ...newReportSteps(report, context),
+  ...context.awaited.filter((photo) => photo.owner_id === report.id).map(photoStep),
+];
+
 const extend = (steps, added) => (added.length > 0 ? [...steps, ...added] : steps);
 
-export const addReport = (steps, report, known) => extend(steps, reportSteps(report, known));
+export const addReport = (steps, report, context) => extend(steps, reportSteps(report, context));
 
 export const addCorrection = (steps, correction) =>
   steps.length > 0 ? steps : withPhotos(newStep('correction', correction.id, correction), 'correction');
@@ -48,12 +51,14 @@ export const setStar = (machineId, starred) => [newStep('favorite', machineId, {
 const contentOf = ({ machine_id, kind, performed_at, supersedes_id, answers }) =>
   JSON.stringify([machine_id, kind, performed_at, supersedes_id ?? null, answers]);
 
+/** An inspection's reports as they travel by themselves. */
+export const reportsOf = ({ id, machine_id, site_id, faults = [] }) =>
+  faults.map((report) => ({ ...report, machine_id, site_id, inspection_id: id }));
+
 /** `stored` is the server's summary of this inspection, if the phone has one. */
-export function addInspection(steps, { id, faults = [], ...inspection }, { known, stored, now }) {
-  const { machine_id, site_id } = inspection;
-  const added = faults.flatMap((report) =>
-    reportSteps({ ...report, machine_id, site_id, inspection_id: id }, known),
-  );
+export function addInspection(steps, { id, faults = [], ...inspection }, context) {
+  const { known, stored, now } = context;
+  const added = reportsOf({ id, faults, ...inspection }).flatMap((report) => reportSteps(report, context));
   const earlier = steps.find((step) => step.type === 'inspection');
   const wasReturned =
     earlier?.reply && stored?.status === 'returned' && stored.revision >= earlier.body.revision;

@@ -1,6 +1,7 @@
 import { sortedBy } from '@eqi/core/text';
 import { DRAFT } from '../database/drafts.js';
 import { readCopy } from '../database/siteCopies.js';
+import { ACKNOWLEDGED, markOf } from '../database/unreadable.js';
 import { readWork } from '../database/unsentWork.js';
 
 export const readOthersWork = (store) =>
@@ -17,6 +18,7 @@ export async function loadWork(store, signedIn) {
     await store.inTurn(() => store.remove(DRAFT, draft.id)).catch(() => {});
   }
 
+  const acknowledged = (await store.read(ACKNOWLEDGED, '').catch(() => undefined)) ?? [];
   const { member, sites } = stored ?? signedIn;
   const activeSites = sites.filter((site) => site.active);
   const siteId = stored?.siteId ?? (activeSites.length === 1 ? activeSites[0].id : null);
@@ -29,7 +31,8 @@ export async function loadWork(store, signedIn) {
       (entry) => entry.started_at,
     ),
     records: sortedBy(records, (record) => record.queued_at),
-    unreadable: unreadable.length,
+    unreadable: unreadable.map(markOf),
+    acknowledged,
     others,
   };
 }

@@ -4,6 +4,9 @@ import { KIND_NAMES } from '@eqi/core/words';
 import { groupUnsent, isUnsent, stepOf } from '../database/records.js';
 import { isStopUseStep } from './order.js';
 
+const UNSAVED =
+  'This phone could not save it, so keep the app open until it is sent. Tell your supervisor in person.';
+
 function describe(record) {
   const inspection = stepOf(record, 'inspection');
   if (inspection) return { type: 'inspection', name: `${KIND_NAMES[inspection.body.kind]} check` };
@@ -29,6 +32,7 @@ export function listQueue(records, sender) {
     const { type, name } = describe(main);
     const steps = group.flatMap((record) => record.steps);
     const unsent = steps.filter(isUnsent);
+    const unsaved = group.some((record) => record.unsaved);
     return {
       id,
       type,
@@ -38,7 +42,9 @@ export function listQueue(records, sender) {
       stop_use: steps.some((step) => isStopUseStep(step) || step.body.faults?.some(isStopUse)),
       queued_at: main.queued_at,
       photos_left: unsent.filter((step) => step.type === 'photo').length,
+      unsaved,
       ...progressOf(unsent, sender),
+      ...(unsaved && !unsent.some((step) => step.problem) && { reason: UNSAVED }),
     };
   });
 }

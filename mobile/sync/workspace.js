@@ -5,6 +5,7 @@ import { parseKey } from '../database/entries.js';
 import { RECORD } from '../database/records.js';
 import { COPY } from '../database/siteCopies.js';
 import { createStore } from '../database/store.js';
+import { ACKNOWLEDGED } from '../database/unreadable.js';
 import { createActions } from './actions.js';
 import { withoutProblem } from './compose.js';
 import { createDraftBook } from './draftBook.js';
@@ -24,12 +25,14 @@ import { createViewBuilder } from './view.js';
 const OTHER_TABS_TURN_MS = 5000;
 
 /** Reads storage and resolves, without waiting for the network. Sending and refreshing then run by themselves. */
-export async function openWorkspace({ storage, api, clock, photoFiles, tabs, server, member, sites }) {
+export async function openWorkspace({ storage, api, clock, newId, photoFiles, tabs, ...account }) {
+  const { server, member, sites } = account;
   const store = createStore({ storage, tabs, server, userId: member.user_id });
   const loaded = await loadWork(store, { member, sites });
   const listeners = createListeners(clock);
   let senderChanges = 0;
   let takeOverTimer;
+  let unreadable = loaded.unreadable.filter((mark) => !loaded.acknowledged.includes(mark)).length;
 
   const outbox = createOutbox({ store, records: loaded.records, onChange: listeners.tellSoon });
   const held = createHeldReports({ clock, onChange: listeners.tellSoon });
@@ -66,7 +69,10 @@ export async function openWorkspace({ storage, api, clock, photoFiles, tabs, ser
       senderChanges += 1;
       listeners.tellSoon();
     },
-    onAnswer: (reachable) => keeper.setLink({ reachable }),
+    onAnswer(reachable) {
+      keeper.setLink({ reachable });
+      outbox.saveUnsaved().catch(() => {});
+    },
     onDrained: refresher.refresh,
   });
 
@@ -80,6 +86,7 @@ export async function openWorkspace({ storage, api, clock, photoFiles, tabs, ser
   }
   const actions = createActions({
     clock,
+    newId,
     outbox,
     drafts,
     sender,
@@ -91,13 +98,13 @@ export async function openWorkspace({ storage, api, clock, photoFiles, tabs, ser
   const queueOf = memoizeOne((records) => listQueue(records, sender));
   const unsentIdsOf = memoizeOne(listUnsentIds);
   const linkOf = memoizeOne((link, downloadedAt) => ({ ...link, downloadedAt }));
-  const stateOf = memoizeOne((account, view, draftList, queue, unsentIds, link) => ({
-    ...account,
+  const stateOf = memoizeOne((user, view, draftList, queue, unsentIds, link, unreadableCount) => ({
+    ...user,
     view,
     drafts: draftList,
     queue,
     unsentIds,
-    unreadable: loaded.unreadable,
+    unreadable: unreadableCount,
     link,
   }));
 
@@ -155,7 +162,15 @@ export async function openWorkspace({ storage, api, clock, photoFiles, tabs, ser
         queueOf(outbox.list(), senderChanges),
         unsentIdsOf(outbox.steps()),
         linkOf(keeper.link(), keeper.copy()?.downloadedAt ?? null),
+        unreadable,
       ),
+
+    /** Ends the notice. If storage refuses this, it only returns at the next start. */
+    async acknowledgeUnreadable() {
+      unreadable = 0;
+      listeners.tell();
+      await store.put(ACKNOWLEDGED, '', loaded.unreadable).catch(() => {});
+    },
 
     findInspection: async (id) =>
       findInspection(id, { outbox, snapshot: getSnapshot(), view: getView(), ...keeper.account() }),

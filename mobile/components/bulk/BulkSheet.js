@@ -41,7 +41,7 @@ function LeaveOut({ actions }) {
   const workspace = useWorkspace();
   const label = `Leave out ${actions.current().machine.mgmt_no}`;
   async function leaveOut() {
-    if (!(await mayDiscard([actions], { title: `${label}?`, label: 'Leave out' }))) return;
+    if (!(await mayDiscard(workspace, [actions], { title: `${label}?`, label: 'Leave out' }))) return;
     await workspace
       .discardDraft(actions.draftId)
       .catch((error) => tell({ title: 'Not discarded', message: describeSaveFailure(error) }));

@@ -2,8 +2,12 @@ import { useWorkspaceState } from '../../context/WorkspaceContext.js';
 import { tell } from '../Modal/questions.js';
 import { Notice } from '../ui/Notice.js';
 
-function TagOut({ reportIds }) {
-  const hasArrived = useWorkspaceState(({ unsentIds }) => !reportIds.some((id) => unsentIds.has(id)));
+const SAVED = 'It is saved on this phone, and goes first when there is signal.';
+const UNSAVED = 'This phone could not save it, so keep the app open: it is sent as soon as there is signal.';
+
+function TagOut({ reports }) {
+  const hasArrived = useWorkspaceState(({ unsentIds }) => !reports.some(({ id }) => unsentIds.has(id)));
+  const isUnsaved = useWorkspaceState(({ queue }) => queue.some((item) => item.unsaved));
   return (
     <>
       <Notice tone="stop" title="Do not use" message="Stop it, take the key out, and hang a tag on it." />
@@ -11,9 +15,9 @@ function TagOut({ reportIds }) {
         <Notice tone="ok" title="The report has reached the server" />
       ) : (
         <Notice
-          tone="queued"
+          tone={isUnsaved ? 'error' : 'queued'}
           title="The report has not reached the server yet"
-          message="Tell your supervisor in person now. It is saved on this phone, and goes first when there is signal."
+          message={`Tell your supervisor in person now. ${isUnsaved ? UNSAVED : SAVED}`}
         />
       )}
     </>
@@ -21,5 +25,5 @@ function TagOut({ reportIds }) {
 }
 
 /** Follows every stop-use report, and keeps up with whether the server has it. */
-export const tellToTagOut = (machine, reportIds) =>
-  tell({ title: `Tag out ${machine.mgmt_no}`, content: () => <TagOut reportIds={reportIds} /> });
+export const tellToTagOut = (machine, reports) =>
+  tell({ title: `Tag out ${machine.mgmt_no}`, content: () => <TagOut reports={reports} /> });

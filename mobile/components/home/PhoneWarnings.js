@@ -1,8 +1,10 @@
 import { MAX_CLOCK_LEAD_MS } from '@eqi/core/limits';
 import { formatSpan } from '@eqi/core/periods';
+import { counted } from '@eqi/core/words';
 import { useQuery } from '@tanstack/react-query';
-import { useWorkspaceState } from '../../context/WorkspaceContext.js';
+import { useWorkspace, useWorkspaceState } from '../../context/WorkspaceContext.js';
 import { keepStorage } from '../../device/storageKeeping';
+import { Button } from '../ui/Button.js';
 import { Notice } from '../ui/Notice.js';
 
 export function ClockWarning() {
@@ -17,6 +19,24 @@ export function ClockWarning() {
       title={`This phone’s clock is ${formatSpan(0, offset)} ${offset > 0 ? 'ahead' : 'behind'}`}
       message="Set the date and time to automatic, so that checks count for the right day."
     />
+  );
+}
+
+export const describeUnreadable = (count) => `${counted(count, 'stored record')} could not be read`;
+
+export function UnreadableWarning() {
+  const { acknowledgeUnreadable } = useWorkspace();
+  const count = useWorkspaceState((state) => state.unreadable);
+  if (count === 0) return null;
+  return (
+    <>
+      <Notice
+        tone="error"
+        title={describeUnreadable(count)}
+        message="The damaged data stays set aside on this phone. Look for a missing check in Inspection history, and tell your supervisor."
+      />
+      <Button label="Dismiss this notice" variant="outline" onPress={acknowledgeUnreadable} />
+    </>
   );
 }
 

@@ -2,6 +2,7 @@ import { counted } from '@eqi/core/words';
 import { useNavigation } from '@react-navigation/native';
 import { useWorkspaceState } from '../../context/WorkspaceContext.js';
 import { Notice } from '../ui/Notice.js';
+import { describeUnreadable } from './PhoneWarnings.js';
 
 export const needsAttention = (item) => item.state === 'refused' || item.state === 'conflict';
 
@@ -12,13 +13,13 @@ export function QueueBanner() {
   const unreadable = useWorkspaceState((state) => state.unreadable);
   if (queue.length === 0 && unreadable === 0) return null;
 
-  const stuck = queue.filter(needsAttention).length + unreadable;
+  const stuck = queue.filter((item) => needsAttention(item) || item.unsaved).length + unreadable;
   const detail = stuck > 0 ? `${counted(stuck, 'needs', 'need')} your attention` : 'saved on this phone';
   return (
     <Notice
       bar
       tone={stuck > 0 ? 'warning' : 'queued'}
-      title={`${queue.length} queued · ${detail}`}
+      title={queue.length > 0 ? `${queue.length} queued · ${detail}` : describeUnreadable(unreadable)}
       onPress={() => navigation.navigate('Queue')}
     />
   );

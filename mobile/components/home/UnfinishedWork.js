@@ -1,10 +1,10 @@
-import { isStopUse } from '@eqi/core/faults';
 import { formatPeriod } from '@eqi/core/periods';
 import { can } from '@eqi/core/permissions';
 import { countAnswered, periodOfSheet } from '@eqi/core/sheet';
 import { counted, KIND_NAMES } from '@eqi/core/words';
 import { useNavigation } from '@react-navigation/native';
 import { useMember, useSiteView, useWorkspaceState } from '../../context/WorkspaceContext.js';
+import { heldStopUse } from '../../hooks/stopUse.js';
 import { Badge } from '../ui/Badge.js';
 import { ListRow } from '../ui/List.js';
 
@@ -27,7 +27,7 @@ const ROW_FOR_DRAFT = {
 const HeldReportBadge = () => <Badge tone="stop" label="Stop-use report not sent" />;
 
 /** The sheets of one bulk check share a row. */
-function BulkRow({ sheets, timeZone }) {
+function BulkRow({ sheets, timeZone, holdsReport }) {
   const navigation = useNavigation();
   const [{ bulk_id: bulkId, machine }] = sheets;
   const [day] = sheets.map((sheet) => periodOfSheet(sheet, Date.now(), timeZone)).sort();
@@ -38,7 +38,7 @@ function BulkRow({ sheets, timeZone }) {
       subtitle={[machine.type_name, formatPeriod(day), counted(sheets.length, 'machine')].join(' · ')}
       onPress={() => navigation.navigate('BulkSheets', { bulkId })}
     >
-      {sheets.some((sheet) => sheet.reports.some(isStopUse)) && <HeldReportBadge />}
+      {sheets.some(holdsReport) && <HeldReportBadge />}
     </ListRow>
   );
 }
@@ -46,7 +46,9 @@ function BulkRow({ sheets, timeZone }) {
 /** Drafts to finish, and inspections that an approver returned. */
 export function UnfinishedWork() {
   const navigation = useNavigation();
-  const { site, returned } = useSiteView();
+  const view = useSiteView();
+  const { site, returned } = view;
+  const holdsReport = (draft) => heldStopUse(view, draft).length > 0;
   const member = useMember();
   const drafts = useWorkspaceState((state) => state.drafts).filter((draft) => draft.site_id === site.id);
   const bulkIds = new Set(drafts.flatMap((draft) => draft.bulk_id ?? []));
@@ -67,7 +69,12 @@ export function UnfinishedWork() {
         />
       ))}
       {[...bulkIds].map((id) => (
-        <BulkRow key={id} sheets={drafts.filter((draft) => draft.bulk_id === id)} timeZone={site.time_zone} />
+        <BulkRow
+          key={id}
+          sheets={drafts.filter((draft) => draft.bulk_id === id)}
+          timeZone={site.time_zone}
+          holdsReport={holdsReport}
+        />
       ))}
       {singles.map((draft) => {
         const { screen, ...row } = ROW_FOR_DRAFT[draft.type](draft, site.time_zone);
@@ -78,7 +85,7 @@ export function UnfinishedWork() {
             {...row}
             onPress={() => navigation.navigate(screen, { draftId: draft.id })}
           >
-            {draft.reports.some(isStopUse) && <HeldReportBadge />}
+            {holdsReport(draft) && <HeldReportBadge />}
           </ListRow>
         );
       })}

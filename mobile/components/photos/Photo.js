@@ -9,6 +9,10 @@ import { Touchable } from '../ui/Touchable.js';
 const LACKS = {
   on_its_way: { icon: 'cloud-upload-outline', text: 'On its way' },
   offline: { icon: 'cloud-offline-outline', text: 'Needs a connection' },
+  missing: { icon: 'cloud-upload-outline', text: 'Not uploaded yet' },
+  forbidden: { icon: 'lock-closed-outline', text: 'No access' },
+  server: { icon: 'warning-outline', text: 'Server problem' },
+  undrawn: { icon: 'image-outline', text: 'Could not be shown' },
 };
 
 /** An icon over a few words, in the middle of a tile or the viewer. */

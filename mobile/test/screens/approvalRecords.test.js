@@ -79,6 +79,23 @@ test('a superseded record, a record that is not counted and a clock warning each
   expect(screen.getByRole('button', { name: 'Correction copy of an earlier record' })).toBeOnTheScreen();
 });
 
+test('an edit of a returned inspection is discarded, and the next edit is kept and sent', async () => {
+  const { world } = await startSite();
+  const { id } = await submitAs(world.inspector, await world.addMachine());
+  await world.approver.post(`/inspections/${id}/return`, { reason: 'Look again' });
+  await launchAs(world, world.inspector);
+  await press(/^Returned: M-001/);
+  await answerItem(1, 'N/A');
+  await press('Discard this sheet');
+  await press('Discard');
+  await press(/^Returned: M-001/);
+  expect(screen.queryByRole('radio', { name: 'N/A', checked: true })).toBeNull();
+  await answerItem(1, 'N/A');
+  await press('Submit');
+  await screen.findByText(/^M-001 sent/);
+  expect((await world.admin.get(`/inspections/${id}`)).answers[0].result).toBe('na');
+});
+
 test('an inspection returned since the last download is edited from its detail, twice over, and keeps its fault', async () => {
   const { world, goOffline, goOnline } = await startSite();
   const { id, performed_at } = await submitAs(world.inspector, await world.addMachine(), {

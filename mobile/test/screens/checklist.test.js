@@ -1,8 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchAs, press, relaunch, signIn, startSite, type } from '../support/app.js';
 import { setPhoneClock } from '../support/clock.js';
-import { setAppState } from '../support/device.js';
+import { breakStorage, setAppState } from '../support/device.js';
 import {
   addMachineWith,
   answer,
@@ -76,15 +75,14 @@ test('a killed app loses no answer, and a discarded sheet is gone', async () => 
 
 test('Q8: a save that fails is shown, and the checklist stays open until it works', async () => {
   const { world } = await openChecklist([HORN]);
-  const write = AsyncStorage.multiSet.getMockImplementation();
-  AsyncStorage.multiSet.mockRejectedValue(new Error('disk full'));
+  const mendStorage = breakStorage();
   await answer('OK');
   expect(await screen.findByText(/Storage is full/)).toBeOnTheScreen();
   await press('Submit');
   expect(await screen.findByText('Not submitted')).toBeOnTheScreen();
   await press('Got it');
 
-  AsyncStorage.multiSet.mockImplementation(write);
+  mendStorage();
   await press('Submit');
   await sent();
   expect(await storedInspections(world)).toHaveLength(1);

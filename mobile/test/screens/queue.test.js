@@ -43,7 +43,7 @@ test('the banner opens the list, which gives the reason and retries', async () =
 
   standIn.switches.offline = false;
   await press('Retry');
-  expect(await screen.findByText('Everything has been sent')).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing is waiting to be sent')).toBeOnTheScreen();
   expect(await storedInspections(world)).toHaveLength(1);
 });
 
@@ -71,7 +71,7 @@ test('a conflict left for later waits in the list, and keeping the other record 
   await press('1 queued · 1 needs your attention');
   await press('Decide');
   await press('Keep the existing one');
-  await screen.findByText('Everything has been sent');
+  await screen.findByText('Nothing is waiting to be sent');
   expect((await storedInspections(world)).map(({ status }) => status).sort()).toEqual(['draft', 'submitted']);
 });
 
@@ -87,7 +87,7 @@ test('a refused record stays with its reason, and goes only when the user confir
   expect(screen.getByText('M1 · Pre-use check')).toBeOnTheScreen();
   await press('Remove');
   await press('Remove for good');
-  expect(await screen.findByText('Everything has been sent')).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing is waiting to be sent')).toBeOnTheScreen();
 });
 
 test('Q10: a 401 says that the sign-in ended, and the queue sends after signing in again', async () => {
@@ -119,11 +119,17 @@ test('Q11: sign-out warns of unsent work, and the next user sees only its "Do no
   expect(await storedInspections(world)).toEqual([]);
 });
 
-test('a record that can’t be read is reported', async () => {
+test('a record that can’t be read is reported until that is dismissed, and stays on the phone', async () => {
   await queueOne();
   const key = (await AsyncStorage.getAllKeys()).find((name) => name.includes('record'));
   await AsyncStorage.setItem(key, '{"cut short');
   await relaunch();
-  await press(/needs your attention/);
-  expect(await screen.findByText('1 stored record could not be read')).toBeOnTheScreen();
+  await press('1 stored record could not be read');
+  await press('Dismiss this notice');
+  expect(screen.queryByText(/could not be read/)).toBeNull();
+
+  await relaunch();
+  await screen.findByText('0 of 1');
+  expect(screen.queryByText(/could not be read/)).toBeNull();
+  expect(await AsyncStorage.getItem(key)).toBe('{"cut short');
 });

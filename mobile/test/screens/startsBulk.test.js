@@ -1,8 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { aFault, submitAs } from '../../../server/test/support/records.js';
 import { launchAs, press, relaunch, startSite, type } from '../support/app.js';
-import { setAppState } from '../support/device.js';
+import { breakStorage, setAppState } from '../support/device.js';
 import {
   addShortMachine,
   answerItem,
@@ -154,12 +153,10 @@ test('when the phone is full, Submit says so and every answer stays', async () =
   const { world } = await beginBulk([STANDARD, STANDARD]);
   await press('All OK');
   const submit = await screen.findByRole('button', { name: 'Submit' });
-  const write = AsyncStorage.multiSet.getMockImplementation();
-  AsyncStorage.multiSet.mockRejectedValue(new Error('disk full'));
+  const mendStorage = breakStorage();
   await act(async () => void fireEvent.press(submit));
-  await screen
-    .findByText('Not all were submitted')
-    .finally(() => AsyncStorage.multiSet.mockImplementation(write));
+  await screen.findByText('Not all were submitted');
+  mendStorage();
   await press('Got it');
   await screen.findByText('2 of 2 ready');
   await press('Submit');

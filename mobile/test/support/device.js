@@ -1,4 +1,5 @@
-// The phone as the screens see it: its network, its keychain, and whether the app is in front.
+// The phone as the screens see it: its network, storage and keychain, and whether the app is in front.
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import netInfoMock from '@react-native-community/netinfo/jest/netinfo-mock.js';
 import { act } from '@testing-library/react-native';
 import { useSyncExternalStore } from 'react';
@@ -53,7 +54,17 @@ export async function setAppState(state) {
   await act(async () => appStateListeners.forEach((listener) => listener(state)));
 }
 
+const workingWrite = AsyncStorage.multiSet.getMockImplementation();
+const mendStorage = () => AsyncStorage.multiSet.mockImplementation(workingWrite);
+
+/** Makes storage refuse every write, and gives the function that mends it. */
+export function breakStorage() {
+  AsyncStorage.multiSet.mockRejectedValue(new Error('disk full'));
+  return mendStorage;
+}
+
 export function resetDevice() {
+  mendStorage();
   network = WIFI;
   keychain.clear();
   AppState.currentState = 'active';

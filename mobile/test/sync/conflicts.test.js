@@ -77,7 +77,7 @@ async function haveOneReturned(t) {
 test('a returned inspection is edited and resubmitted, even unchanged, and even from another phone', async (t) => {
   const { ws, phone, addPhone, clock, stored, listed, inspection, sendBack, edited } =
     await haveOneReturned(t);
-  await ws.saveDraft(aDraft(inspection));
+  await ws.saveDraft(aDraft(inspection, { edit_id: 'first' }));
   const restarted = await phone.start();
   assert.equal(restarted.getState().drafts.length, 1);
   await restarted.submit(edited('ok'));
@@ -91,6 +91,19 @@ test('a returned inspection is edited and resubmitted, even unchanged, and even 
   const { status, revision, answers } = await stored(`/inspections/${inspection.id}`);
   assert.deepEqual([status, revision, essenceOf(answers)], ['submitted', 3, essenceOf(edited('na').answers)]);
   assert.equal((await listed('faults'))[0].reports.length, 1);
+});
+
+test("a late save can't bring back a discarded edit of a returned inspection, or spoil the next", async (t) => {
+  const { ws, phone, inspection } = await haveOneReturned(t);
+  const [discarded, next] = ['first', 'second'].map((edit_id) => aDraft(inspection, { edit_id }));
+  await ws.saveDraft(discarded);
+  await ws.discardDraft(inspection.id);
+  await ws.saveDraft(discarded);
+  assert.deepEqual(ws.getState().drafts, []);
+
+  await ws.saveDraft(next);
+  await ws.saveDraft(discarded);
+  for (const each of [ws, await phone.start()]) assert.deepEqual(each.getState().drafts, [next]);
 });
 
 for (const revision of [2, 3]) {

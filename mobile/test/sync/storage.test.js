@@ -130,6 +130,21 @@ test('unreadable records are counted and left untouched, and the rest load and s
   for (const [key, text] of damaged) assert.equal(phone.values.get(key), text);
 });
 
+test('the notice of unreadable records stays dismissed until there is more damage, and the data stays', async (t) => {
+  const { ws, phone, clock, machines } = await openSite(t);
+  phone.online = false;
+  await queueMany(ws, machines[0], clock.now(), 2);
+  const [first, second] = keysOf(phone, 'record');
+  phone.values.set(first, '{"cut short');
+  const app = await phone.start();
+  await app.acknowledgeUnreadable();
+  for (const each of [app, await phone.start()]) assert.equal(each.getState().unreadable, 0);
+
+  phone.values.set(second, '{"cut short');
+  assert.equal((await phone.start()).getState().unreadable, 1);
+  assert.equal(phone.values.get(first), '{"cut short');
+});
+
 test("2,000 checked machines and 500 queued inspections fit a browser's storage, and load again", async (t) => {
   const { ws, phone, clock, machines, snapshot } = await openLargeSite(t);
   assert.ok(phone.usedCharacters() < 2_000_000, `The copy takes ${phone.usedCharacters()} characters`);

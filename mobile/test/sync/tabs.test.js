@@ -33,6 +33,31 @@ test("two tabs see each other's work, and send each record once", async (t) => {
     assert.deepEqual([tab.getState().queue, tab.getState().view.history.length], [[], 2]);
 });
 
+test('a tap and a Submit are stored while another tab holds the turn at storage', async (t) => {
+  const { phone, clock, machines, inspector } = await openSite(t);
+  const newTab = createBrowser();
+  phone.kill();
+  const ws = await phone.start(inspector, { tabs: newTab() });
+  phone.online = false;
+  newTab().withStorage(() => new Promise(() => {}));
+  const [begun, submitted] = machines.map((machine) => anInspection(machine, clock.now()));
+  for (const inspection of [begun, submitted]) ws.saveDraft(aDraft(inspection));
+  ws.submit(submitted);
+  await clock.settle();
+  const { drafts, queue } = (await phone.start()).getState();
+  assert.deepEqual([drafts, queue.map(({ id }) => id)], [[aDraft(begun)], [submitted.id]]);
+});
+
+test("one tab's late save doesn't bring back a draft that the other discarded", async (t) => {
+  const { one, two, phone, clock, machines } = await openTwoTabs(t);
+  const draft = aDraft(anInspection(machines[0], clock.now()));
+  await one.saveDraft(draft);
+  await clock.settle();
+  await Promise.all([one.discardDraft(draft.id), two.saveDraft({ ...draft, answered: 1 })]);
+  await clock.settle();
+  for (const tab of [one, two, await phone.start()]) assert.deepEqual(tab.getState().drafts, []);
+});
+
 test('a tab sends what a closed tab left queued', async (t) => {
   const { one, two, phone, clock, machines, listed } = await openTwoTabs(t);
   phone.online = false;

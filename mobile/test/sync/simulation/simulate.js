@@ -74,12 +74,19 @@ export async function simulate(standIn, seed, tally) {
 
   const workers = [0, 1, 0].map((user) => {
     const link = createLink({ clock, standIn, roundTripMs: dice.pick([20, 300]), meddle });
-    const phone = createPhone({ server: standIn.url, clock, adapter: link });
+    const phone = createPhone({ server: standIn.url, clock, adapter: link, newId: dice.id });
     phone.storageDelayMs = () => dice.pick([0, 0, 5]);
-    const worker = { link, ...createWorker({ phone, dice, ledger, siteId: site.id }) };
+    const onDraftStored = () => dice.chance(0.05) && refuseWrites(phone);
+    const worker = { link, ...createWorker({ phone, dice, ledger, siteId: site.id, onDraftStored }) };
     worker.start(people[user]);
     return worker;
   });
+
+  function refuseWrites(phone) {
+    note('storageFailures');
+    phone.refusesWrites = true;
+    clock.setTimeout(() => (phone.refusesWrites = false), dice.pick([100, 5000, 30_000]));
+  }
 
   function killAtAWrite(worker) {
     let left = dice.pick([0, 1, 2, 3, 4, 6]);

@@ -7,6 +7,8 @@ import { openWorkspace } from '../../../sync/workspace.js';
 const MAX_VALUE_BYTES = 2 * 1024 * 1024;
 const NEVER = new Promise(() => {});
 
+export const REFUSAL = 'The disk has failed';
+
 const JPEG = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'grey' } })
   .jpeg()
   .toBuffer();
@@ -23,6 +25,7 @@ function createStorage(phone, pause, tabs) {
     await pause();
     phone.beforeWrite?.(key, value);
     await pause(0);
+    if (phone.refusesWrites) throw new Error(REFUSAL);
     tabs?.tellOthers(key);
     if (value === null) return void values.delete(key);
     const growth = value.length - (values.get(key)?.length ?? -key.length);
@@ -42,8 +45,11 @@ function createStorage(phone, pause, tabs) {
   };
 }
 
-/** `adapter` carries requests. Tests may set `skewMs`, `quota`, `beforeWrite` and `storageDelayMs`. */
-export function createPhone({ server, clock, adapter }) {
+/**
+ * `adapter` carries requests.
+ * Tests may set `skewMs`, `quota`, `refusesWrites`, `beforeWrite` and `storageDelayMs`.
+ */
+export function createPhone({ server, clock, adapter, newId = randomUUID }) {
   const photos = new Map();
   let life = { dead: false };
 
@@ -88,6 +94,7 @@ export function createPhone({ server, clock, adapter }) {
         member,
         sites,
         api,
+        newId,
         tabs,
         storage: phone.storage,
         clock: {
