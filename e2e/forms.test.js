@@ -34,7 +34,7 @@ test('check 12: the monthly inspection list is a PDF with each machine and its r
   const december = csvRows((await download(page, 'CSV')).bytes);
   assert.deepEqual(
     december.map((row) => `${row.Month} ${row.Status}`),
-    Array(4).fill('2026-12 Not inspected'),
+    Array(4).fill('="2026-12" Not inspected'),
   );
 });
 

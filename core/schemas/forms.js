@@ -35,6 +35,7 @@ export const formQuerySchema = z
     from: z.string().optional(),
     to: z.string().optional(),
     paper: oneOf(PAPER_NAMES).default('a4'),
+    spreadsheet: z.stringbool('spreadsheet must be true or false.').optional(),
     qr_codes: z
       .string()
       .min(1, 'Choose at least one machine.')

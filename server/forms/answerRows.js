@@ -1,6 +1,7 @@
 // The CSV of the two inspection lists: one row an answer.
 import { counts, describeStatus } from '@eqi/core/inspections';
 import { FAULT_STATUS_NAMES, METHOD_NAMES, RESULT_NAMES, SEVERITY_NAMES } from '@eqi/core/words';
+import { dated } from './csv.js';
 
 export const MACHINE_COLUMNS = {
   'Management number': ({ machine }) => machine.mgmt_no,
@@ -38,7 +39,7 @@ export function* answerRowsOf(inspection, { cellTime }, extra) {
 const eachCorrection = (field) => (row) => row.corrections?.map((correction) => correction[field]).join('\n');
 
 export const ANSWER_COLUMNS = {
-  Date: ({ record }) => record.day,
+  Date: dated(({ record }) => record.day),
   ...MACHINE_COLUMNS,
   Status: ({ record }) => record.statusName,
   Counts: ({ record }) => record.counts,
@@ -52,15 +53,15 @@ export const ANSWER_COLUMNS = {
   'Fault severity': ({ report }) => SEVERITY_NAMES[report?.severity],
   'Fault comment': ({ report }) => report?.comment,
   'Fault status': ({ fault }) => FAULT_STATUS_NAMES[fault?.status],
-  'Corrected on': eachCorrection('corrected_at'),
+  'Corrected on': dated(eachCorrection('corrected_at')),
   'Corrected by': eachCorrection('reported_by_name'),
   Correction: eachCorrection('comment'),
   'Started by': ({ record }) => METHOD_NAMES[record.method],
-  Performed: ({ record }) => record.performed,
-  'Clock warning': ({ record }) => record.claimed,
-  Submitted: ({ record }) => record.submitted,
-  Received: ({ record }) => record.received,
+  Performed: dated(({ record }) => record.performed),
+  'Clock warning': dated(({ record }) => record.claimed),
+  Submitted: dated(({ record }) => record.submitted),
+  Received: dated(({ record }) => record.received),
   Approver: ({ record }) => record.approver_name,
-  Approved: ({ record }) => record.approved,
+  Approved: dated(({ record }) => record.approved),
   'Inspection id': ({ record }) => record.id,
 };

@@ -2,6 +2,7 @@ import { describeStatus } from '@eqi/core/inspections';
 import { formatDay } from '@eqi/core/periods';
 import { KIND_NAMES } from '@eqi/core/words';
 import { MACHINE_COLUMNS } from './answerRows.js';
+import { dated } from './csv.js';
 import { isolated, withoutIsolates } from './pdf/direction.js';
 import { addNotice, addTable } from './pdf/table.js';
 import { joined, machineCell, statusCell } from './wording.js';
@@ -56,7 +57,7 @@ export const guidanceList = {
   csv: async (source) => ({
     records: await readRecords(source),
     columns: {
-      Date: ({ day }) => day,
+      Date: dated(({ day }) => day),
       ...MACHINE_COLUMNS,
       Kind: ({ kind }) => KIND_NAMES[kind],
       Inspector: (record) => record.inspector_name,

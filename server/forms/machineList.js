@@ -3,6 +3,7 @@ import { describeStatus } from '@eqi/core/inspections';
 import { formatDay } from '@eqi/core/periods';
 import { MACHINE_STATUS_NAMES, SEVERITY_NAMES, counted } from '@eqi/core/words';
 import { MACHINE_COLUMNS } from './answerRows.js';
+import { dated } from './csv.js';
 import { departureBy, faultsOpenAfter } from './history.js';
 import { isolated, withoutIsolates } from './pdf/direction.js';
 import { addNotice, addTable } from './pdf/table.js';
@@ -69,10 +70,10 @@ const CSV_COLUMNS = {
   ...MACHINE_COLUMNS,
   Owner: ({ machine }) => machine.owner,
   Status: ({ status }) => status,
-  'Left the site': ({ departure }) => departure?.to,
-  'Last pre-use check': ({ preUse }) => preUse?.day,
+  'Left the site': dated(({ departure }) => departure?.to),
+  'Last pre-use check': dated(({ preUse }) => preUse?.day),
   'Last pre-use result': ({ preUse }) => preUse && resultName(preUse),
-  'Last monthly inspection': ({ monthly }) => monthly?.day,
+  'Last monthly inspection': dated(({ monthly }) => monthly?.day),
   'Last monthly result': ({ monthly }) => monthly && resultName(monthly),
   'Open faults': ({ faults }) => faults.length,
   'Open fault details': ({ faults }) => withoutIsolates(faults.map(describeFault).join('\n')),

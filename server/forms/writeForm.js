@@ -24,7 +24,7 @@ async function write(db, request, output) {
   const { site, organization, printedAt, paper } = request;
   const form = FORMS[request.form];
   const source = await openSource(db, request, form);
-  if (request.format === 'csv') return writeCsv(output, await form.csv(source));
+  if (request.format === 'csv') return writeCsv(output, await form.csv(source), request);
   const period = form.describePeriod?.(source) ?? describeSpan(request);
   return writePdf(output, {
     paper,

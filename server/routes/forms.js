@@ -35,9 +35,9 @@ export async function formRoutes(app, { db, config, clock }) {
       reply.raw.once('close', () => left.abort(new ApiError('invalid', 'The download was cancelled.')));
       const printedAt = timestamp(clock);
       const today = dayOf(printedAt, site.time_zone);
-      const { from = `${today.slice(0, 7)}-01`, to = today, paper, qr_codes } = query;
+      const { from = `${today.slice(0, 7)}-01`, to = today, paper, spreadsheet, qr_codes } = query;
       const request = {
-        ...{ form: params.form, format: params.format, site, from, to, paper, printedAt },
+        ...{ form: params.form, format: params.format, site, from, to, paper, spreadsheet, printedAt },
         organization: (await findOrganization(db, site.org_id)).name,
         qrCodes: qr_codes && (await readChosenCodes(db, site, qr_codes)),
       };

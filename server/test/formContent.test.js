@@ -155,6 +155,36 @@ test('a CSV is marked as UTF-8 for Excel, and a cell that starts like a formula 
   ]);
 });
 
+test('for a spreadsheet, text that it would take for a number or a date stays text, and our dates do not', async () => {
+  const site = await world.addSite();
+  const converted = [
+    '007',
+    '1-2',
+    '1/2',
+    '1.10',
+    '1E5',
+    '123456789012',
+    'DEC-01',
+    '2024-01-03',
+    '1月2日',
+    'TRUE',
+  ];
+  const safe = ['12', 'A-1', 'E5', 'MC-007', '1"&A1&"'];
+  for (const mgmt_no of [...converted, ...safe, '-5']) await world.addMachine({ site_id: site.id, mgmt_no });
+  const numbersFor = async (query) =>
+    pick(await rowsOf('qr-codes', query, site), 'Management number')
+      .flat()
+      .sort();
+  assert.deepEqual(
+    await numbersFor({ spreadsheet: true }),
+    [...converted.map((text) => `="${text}"`), ...safe, "'-5"].sort(),
+  );
+  assert.deepEqual(await numbersFor({}), [...converted, ...safe, "'-5"].sort());
+  for (const form of ['machines', 'pre-work', 'guidance']) {
+    assert.deepEqual(await rowsOf(form, { ...JANUARY, spreadsheet: true }), await rowsOf(form));
+  }
+});
+
 test('a period with nothing in it gives a form that says so', async () => {
   const lastYear = { from: '2026-01-01', to: '2026-01-31' };
   assertHolds(await textOf('machines', lastYear), 'No machines were at this site in this period.');

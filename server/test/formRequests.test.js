@@ -20,6 +20,7 @@ const REFUSALS = [
   ['pre-work.pdf', { from: '0027-01-01', to: '0027-01-02' }, 400, /from the year 2000/],
   ['weekly.pdf', {}, 400, /form must be one of machines, pre-work/],
   ['monthly.xlsx', {}, 400, /format must be one of pdf, csv/],
+  ['monthly.csv', { spreadsheet: 'maybe' }, 400, /spreadsheet must be true or false/],
   ['qr-codes.pdf', { paper: 'a3' }, 400, /paper must be one of a4, letter/],
   ['qr-codes.pdf', { qr_codes: '' }, 400, /Choose at least one machine/],
   ['qr-codes.pdf', { qr_codes: 'NOSUCHCODE00' }, 404, /No machine in use at this site has the code/],

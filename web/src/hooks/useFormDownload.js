@@ -17,7 +17,8 @@ function saveFile(blob, name) {
 export function useFormDownload() {
   const { site } = useSite();
   return useMutation({
-    async mutationFn({ form, format, ...params }) {
+    async mutationFn({ form, format, ...query }) {
+      const params = { ...query, spreadsheet: 'true' };
       const { error } = formQuerySchema.safeParse(params);
       if (error) throw new Error(describeIssue(error.issues[0]));
       const path = `/sites/${site.id}/forms/${form}.${format}`;
