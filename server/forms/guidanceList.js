@@ -22,10 +22,10 @@ async function readRecords(source) {
   return records;
 }
 
-const signed = (entries, formatTime) =>
+const signed = (entries, formatTime, gap = '\n') =>
   entries.map(
     ({ note, by_name, at }) =>
-      `${isolated(note || 'Guidance withdrawn.')} (${isolated(by_name)}, ${formatTime(at)})`,
+      `${isolated(note || 'Guidance withdrawn.')}${gap}(${isolated(by_name)}, ${formatTime(at)})`,
   );
 
 /** The guidance that stands, then what it replaced. */
@@ -65,7 +65,8 @@ export const guidanceList = {
       Status: describeStatus,
       Guidance: ({ guidance }) => guidance,
       'Guidance by': ({ notes }) => notes.at(-1)?.by_name,
-      'Earlier guidance': ({ notes }) => withoutIsolates(joined(signed(notes.slice(0, -1), source.cellTime))),
+      'Earlier guidance': ({ notes }) =>
+        withoutIsolates(joined(signed(notes.slice(0, -1), source.cellTime, ' '))),
       'Return reasons': ({ returns }) => joined(returns.map(({ note }) => note)),
       'Inspection id': ({ id }) => id,
     },

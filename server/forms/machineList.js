@@ -7,14 +7,12 @@ import { dated } from './csv.js';
 import { departureBy, faultsOpenAfter } from './history.js';
 import { isolated, withoutIsolates } from './pdf/direction.js';
 import { addNotice, addTable } from './pdf/table.js';
-import { joined, resultName } from './wording.js';
+import { departureName, joined, resultName } from './wording.js';
 
-function describeMachineStatus(departure, faults) {
-  if (departure?.moved) return 'Moved away';
-  return MACHINE_STATUS_NAMES[
-    machineStatus({ retired: Boolean(departure), stopped: faults.some(isStopUse) })
-  ];
-}
+const describeMachineStatus = (departure, faults) =>
+  departure
+    ? departureName(departure)
+    : MACHINE_STATUS_NAMES[machineStatus({ stopped: faults.some(isStopUse) })];
 
 /** Each machine that was at the site in the period, as it stood when the period ended. */
 async function readEntries(source) {
@@ -86,7 +84,9 @@ export const machineList = {
     const records = await readEntries(source);
     if (records.length === 0) return addNotice(pages, 'No machines were at this site in this period.');
     const moment =
-      source.span.to < source.today ? `at the end of ${formatDay(source.span.to)}` : 'when printed';
+      source.span.to < source.today
+        ? `at the end of ${formatDay(source.span.to)}, with approvals as they stand now`
+        : 'when printed';
     const note = `${counted(records.length, 'machine')}. Status, last inspections and open faults are as they stood ${moment}.`;
     return addTable(pages, { note, columns: PDF_COLUMNS, records });
   },

@@ -4,11 +4,12 @@ import { describeLimits, describeReading } from '@eqi/core/readings';
 import { RESULT_NAMES } from '@eqi/core/words';
 import { groupBy } from '../data/rows.js';
 import { ANSWER_COLUMNS, answerRowsOf } from './answerRows.js';
-import { faultsDuring, includesDay } from './history.js';
+import { departureBy, faultsDuring, includesDay } from './history.js';
 import { isolated } from './pdf/direction.js';
 import { addNotice, addTable, startTable } from './pdf/table.js';
 import { wholeMonth } from './source.js';
 import {
+  departureName,
   describeCorrections,
   describeFaultStatus,
   describeReports,
@@ -37,9 +38,15 @@ async function readMonth(source, span) {
     const counting = records.find(counts);
     const elsewhen =
       counting && !isInSpan(counting) && `Inspected ${formatDay(counting.day)}, outside this period`;
-    return { machine, records: records.filter(isInSpan), missing: counting ? elsewhen : 'Not inspected' };
+    const missing = counting ? elsewhen : 'Not inspected';
+    return { machine, records: records.filter(isInSpan), missing, departure: departureBy(machine, span.to) };
   });
 }
+
+const missingCell = ({ missing, departure }) => ({
+  text: joined([missing, departure && `${departureName(departure)} ${formatDay(departure.to)}`]),
+  bold: true,
+});
 
 const SUMMARY_COLUMNS = [
   { name: 'Machine', share: 21, cell: ({ machine }) => machineCell(machine) },
@@ -49,14 +56,14 @@ const SUMMARY_COLUMNS = [
   {
     name: 'Status',
     share: 12,
-    cell: ({ record, missing }) => (record ? statusCell(record) : { text: missing, bold: true }),
+    cell: ({ record, ...entry }) => (record ? statusCell(record) : missingCell(entry)),
   },
   { name: 'Approver', share: 16, cell: ({ record }) => record?.approver_name },
 ];
 
-const summaryRowsOf = ({ machine, records, missing }) => [
-  ...(missing ? [{ machine, missing }] : []),
-  ...records.map((record) => ({ machine, record })),
+const summaryRowsOf = ({ records, ...entry }) => [
+  ...(entry.missing ? [entry] : []),
+  ...records.map((record) => ({ machine: entry.machine, record })),
 ];
 
 const ITEM_COLUMNS = [
@@ -100,7 +107,7 @@ function addItems(pages, { printTime }, span, entries) {
       record.answers.map(itemCells).forEach(table.addRow);
     }
     for (const fault of faults) {
-      const title = `Fault: ${isolated(fault.item_text)} · ${describeFaultStatus(fault)} when printed`;
+      const title = `Fault: ${isolated(fault.item_text)} · Status when printed: ${describeFaultStatus(fault, printTime)}`;
       table.addNote(joined([title, describeReports(fault, printTime), describeCorrections(fault)]));
     }
   }

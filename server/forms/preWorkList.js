@@ -89,7 +89,7 @@ function addFaults(pages, { printTime }, { span, machines, recordsOf }) {
       { name: 'Item', share: 14, cell: (fault) => fault.item_text },
       { name: 'Report', share: 34, cell: (fault) => describeReports(fault, printTime) },
       { name: 'Correction', share: 28, cell: (fault) => describeCorrections(fault) || 'None' },
-      { name: 'Status when printed', share: 11, cell: describeFaultStatus },
+      { name: 'Status when printed', share: 11, cell: (fault) => describeFaultStatus(fault, printTime) },
     ],
   });
 }

@@ -1,7 +1,7 @@
 // How the forms put records into words.
 import { describeStatus, reviewMarks } from '@eqi/core/inspections';
 import { formatDay } from '@eqi/core/periods';
-import { FAULT_STATUS_NAMES, RESULT_NAMES, SEVERITY_NAMES } from '@eqi/core/words';
+import { FAULT_STATUS_NAMES, MACHINE_STATUS_NAMES, RESULT_NAMES, SEVERITY_NAMES } from '@eqi/core/words';
 import { isolated } from './pdf/direction.js';
 
 export const joined = (parts, separator = '\n') => parts.filter(Boolean).join(separator);
@@ -47,8 +47,10 @@ export const describeCorrections = (fault) =>
     })
     .join('\n');
 
-export const describeFaultStatus = ({ status, closures }) =>
-  joined(
-    [FAULT_STATUS_NAMES[status], status === 'closed' && isolated(closures.at(-1).closed_by_name)],
-    ' by ',
-  );
+export function describeFaultStatus({ status, closures }, printTime) {
+  if (status !== 'closed') return FAULT_STATUS_NAMES[status];
+  const { closed_at, closed_by_name } = closures.at(-1);
+  return `${FAULT_STATUS_NAMES.closed} ${printTime(closed_at)} by ${isolated(closed_by_name)}`;
+}
+
+export const departureName = ({ moved }) => (moved ? 'Moved away' : MACHINE_STATUS_NAMES.retired);

@@ -112,6 +112,15 @@ test('a fault is on a form for the days that it stood, and for no others', async
   );
 });
 
+test('a closed fault says when and by whom', async () => {
+  const { world, report, correct, textOf } = await startStory();
+  const leak = await report('2027-01-02');
+  await correct('2027-01-03', leak);
+  await world.approver.post(`/faults/${leak.id}/close`);
+  for (const form of Object.keys(KINDS))
+    assert.match(await textOf(form), /Closed 3 Jan 2027, 08:00 by Demo Approver/);
+});
+
 test('a fault from months before is on the form while it is open', async () => {
   const { report, textOf } = await startStory();
   await report('2026-12-02', { comment: 'Still leaking' });
