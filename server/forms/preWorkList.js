@@ -64,14 +64,14 @@ function addChecks(pages, { printTime }, { span, machines, recordsOf }) {
     records: machines.flatMap(recordsOf),
     columns: [
       { name: 'Machine', share: 9, cell: (each) => each.machine.mgmt_no },
-      { name: 'Performed', share: 10, cell: (each) => printTime(each.performed_at) },
-      { name: 'Submitted', share: 10, cell: (each) => printTime(each.submitted_at) },
-      { name: 'Received', share: 10, cell: (each) => printTime(each.received_at) },
+      { name: 'Performed', share: 10.5, cell: (each) => printTime(each.performed_at) },
+      { name: 'Submitted', share: 10.5, cell: (each) => printTime(each.submitted_at) },
+      { name: 'Received', share: 10.5, cell: (each) => printTime(each.received_at) },
       { name: 'Inspector', share: 12, cell: (each) => each.inspector_name },
-      { name: 'Result', share: 19, cell: resultCell },
+      { name: 'Result', share: 17, cell: resultCell },
       { name: 'Status', share: 7.5, cell: statusCell },
       { name: 'Approver', share: 12, cell: (each) => each.approver_name },
-      { name: 'Approved', share: 10, cell: (each) => printTime(each.approved_at) },
+      { name: 'Approved', share: 10.5, cell: (each) => printTime(each.approved_at) },
     ],
   });
 }

@@ -50,6 +50,16 @@ test('accents typed apart are joined, and a character that no font has is shown 
   assert.match(text, /is a character that these fonts lack/);
 });
 
+test("names that need most of the font files fit in a form's memory", async () => {
+  const everyFiftieth = (first, last) =>
+    Array.from({ length: (last - first) / 50 }, (_, index) => String.fromCodePoint(first + index * 50)).join(
+      '',
+    );
+  const names = (everyFiftieth(0x4e00, 0x9fff) + everyFiftieth(0xac00, 0xd7a3)).match(/.{1,25}/g);
+  const text = await machineListWith(names.map((name) => ({ name, mgmt_no: name })));
+  assert.ok(text.includes(`${names.length} machines.`));
+});
+
 test('signs that several scripts share have a font', () => {
   for (const sign of '،؟ـ।฿👍') assert.ok(fontFor(sign, 'regular'), sign);
 });

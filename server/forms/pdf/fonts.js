@@ -1,4 +1,4 @@
-// Finds the Noto font that has a character. A file is opened only when a form needs it.
+// Finds the font that has a character. A file is opened only when a form needs it.
 import { createRequire } from 'node:module';
 import { openSync } from 'fontkit';
 
@@ -12,8 +12,10 @@ const SHAPED_SCRIPTS = [
   ...['Lao', 'Myanmar', 'Sinhala', 'Tamil', 'Thai'],
 ].map((script) => ({ name: script.toLowerCase(), letters: new RegExp(`\\p{Script=${script}}`, 'u') }));
 
+const HANGUL = /\p{Script=Hangul}/u;
+
 // Each comes in many small files, with a list of the characters in each.
-const LARGE_FAMILIES = ['noto-sans-sc', 'noto-sans-kr', 'noto-emoji'];
+const LARGE_FAMILIES = ['noto-sans-sc', 'noto-emoji'];
 
 /** Gives a function that makes each of its results once. Its arguments are words. */
 function remembering(make) {
@@ -44,9 +46,13 @@ const openMain = remembering((family, fileName, weight) => {
   return font;
 });
 
+// A WOFF2 file is unpacked whole, to about a megabyte, so both weights share one.
+const openVariable = remembering((family, part) =>
+  openSync(require.resolve(`@fontsource-variable/${family}/files/${family}-${part}-wght-normal.woff2`)),
+);
+
 const openPart = remembering((family, part, weight) => {
-  const file = require.resolve(`@fontsource-variable/${family}/files/${family}-${part}-wght-normal.woff2`);
-  const font = openSync(file).getVariation({ wght: WEIGHTS[weight].wght });
+  const font = openVariable(family, part).getVariation({ wght: WEIGHTS[weight].wght });
   // PDFKit takes two weights of one file for the same font, unless their names differ.
   Object.defineProperty(font, 'postscriptName', { value: `${family}-${part}-${weight}` });
   if (part === 'bengali') mendBengali(font);
@@ -76,6 +82,7 @@ function* candidatesFor(text, weight) {
   if (script) return yield shapedFont(script, weight);
   yield { font: latinFont(weight) };
   yield { font: openMain('noto-sans-jp', 'NotoSansJP', weight) };
+  if (HANGUL.test(text)) yield { font: openMain('nanum-gothic', 'NanumGothic', weight) };
   for (const family of LARGE_FAMILIES) {
     for (const { part, characters } of partsOf(family)) {
       if (characters.test(text)) yield { font: openPart(family, part, weight) };
