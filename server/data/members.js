@@ -16,6 +16,15 @@ export const findPasswordHash = async (db, userId) =>
   (await db.selectFrom('members').select('password_hash').where('user_id', '=', userId).executeTakeFirst())
     .password_hash;
 
+/** Does nothing if the password has been changed since `old` was read. */
+export const renewPasswordHash = (db, userId, old, password_hash) =>
+  db
+    .updateTable('members')
+    .set({ password_hash })
+    .where('user_id', '=', userId)
+    .where('password_hash', '=', old)
+    .execute();
+
 const readByToken = prepared((db, { tokenHash }) =>
   members(db)
     .innerJoin('tokens', 'tokens.user_id', 'members.user_id')

@@ -11,10 +11,11 @@ export async function equipmentTypeRoutes(app, { db }) {
   const config = { access: 'member' };
   // The catalogue changes only when the server starts.
   const types = await listTypes(db);
-  const search = createTypeSearch(types);
+  // The index takes 5 MB, and the apps search their own copy of the list.
+  let search;
 
   app.get('/equipment-types', { config, schema: { querystring: searchQuery } }, async ({ query }) =>
-    query.q ? search(query.q) : types,
+    query.q ? (search ??= createTypeSearch(types))(query.q) : types,
   );
 
   app.get('/equipment-types/:id', { config, schema: { params: idParams } }, async ({ params }) => {

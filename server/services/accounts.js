@@ -1,10 +1,10 @@
 import { acceptInvitationSchema } from '@eqi/core/schemas/accounts';
 import { comparable } from '@eqi/core/text';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
-import { findMemberByEmail, findPasswordHash, updateMember } from '../data/members.js';
+import { findMemberByEmail, findPasswordHash, renewPasswordHash, updateMember } from '../data/members.js';
 import { deleteTokensOf } from '../data/tokens.js';
 import { ApiError } from '../errors.js';
-import { hashPassword, verifyPassword } from './secrets.js';
+import { hasCost, hashPassword, verifyPassword } from './secrets.js';
 import { startSession } from './sessions.js';
 
 const SIGN_IN_LIMIT = { points: 10, duration: 15 * 60 };
@@ -40,6 +40,14 @@ export async function signIn(context, { email, password }) {
   if (!passwordHash || !(await verifyPassword(password, passwordHash))) throw new ApiError('wrong_password');
   if (!member.active) {
     throw new ApiError('not_signed_in', 'This account has been deactivated. Ask your administrator.');
+  }
+  if (!hasCost(passwordHash, config.passwordCost)) {
+    await renewPasswordHash(
+      db,
+      member.user_id,
+      passwordHash,
+      await hashPassword(password, config.passwordCost),
+    );
   }
   return startSession(context, member);
 }

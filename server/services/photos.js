@@ -1,4 +1,5 @@
 import { MAX_PHOTOS } from '@eqi/core/limits';
+import pLimit from 'p-limit';
 import { timestamp } from '../clock.js';
 import { updateMachine } from '../data/machines.js';
 import { lockMember } from '../data/members.js';
@@ -8,6 +9,9 @@ import { ApiError } from '../errors.js';
 import { preparePhoto, removePhoto, writePhoto } from './photoFiles.js';
 import { findPhotoOwner, reachFault, reachMachine, requireRole } from './reach.js';
 import { fingerprint } from './secrets.js';
+
+// Decoding takes several times a photo's size in memory.
+const inTurn = pLimit(1);
 
 const IDENTITY = ['org_id', 'owner_kind', 'owner_id', 'uploaded_by', 'content_hash'];
 
@@ -62,7 +66,7 @@ export async function savePhoto({ db, config, clock }, member, { id, owner_kind,
   const photo = { id, owner_kind, owner_id, object_key, content_hash, ...author };
   const listedIds = await requireOwnership(db, member, photo);
   if (!(await isStored(db, photo, listedIds))) {
-    await writePhoto(config.photoDir, object_key, await preparePhoto(file));
+    await writePhoto(config.photoDir, object_key, await inTurn(preparePhoto, file));
     try {
       await retryOnDuplicate(() => recordPhoto(db, photo, listedIds));
     } catch (error) {

@@ -5,8 +5,8 @@ import pLimit from 'p-limit';
 const KEY_BYTES = 32;
 const MAX_SCRYPT_BYTES = 2 ** 26;
 
-// A rush of sign-ins must leave memory, and Node's four threads, for photos and downloads.
-const inTurn = pLimit(2);
+// Each takes 34 MB. A rush of sign-ins must leave memory, and Node's threads, for photos and downloads.
+const inTurn = pLimit(1);
 
 /** A token or a one-time code. Only its fingerprint is stored. */
 export const newSecret = () => randomBytes(24).toString('base64url');
@@ -20,10 +20,14 @@ const deriveKey = (password, salt, cost) =>
     maxmem: MAX_SCRYPT_BYTES,
   });
 
-export async function hashPassword(password, { N, r, p }) {
+const prefixOf = ({ N, r, p }) => `scrypt$${N}$${r}$${p}$`;
+
+export const hasCost = (passwordHash, cost) => passwordHash.startsWith(prefixOf(cost));
+
+export async function hashPassword(password, cost) {
   const salt = newSecret();
-  const key = await deriveKey(password, salt, { N, r, p });
-  return ['scrypt', N, r, p, salt, key.toString('base64url')].join('$');
+  const key = await deriveKey(password, salt, cost);
+  return `${prefixOf(cost)}${salt}$${key.toString('base64url')}`;
 }
 
 export async function verifyPassword(password, passwordHash) {

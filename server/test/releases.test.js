@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { hash, randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { findMemberByEmail, findPasswordHash, renewPasswordHash } from '../data/members.js';
 import { connectDatabase } from '../database.js';
 import { aCorrection, aPhotoForm, aReport, anInspection } from './support/records.js';
 import { RELEASES, openRelease } from './support/releases.js';
@@ -130,4 +131,18 @@ test('after migration 005, a change to an old machine or an old record ends the 
     await write();
     assert.equal(await refresh(), 200);
   }
+});
+
+test("a sign-in stores an old password at today's cost, unless it has just been reset", async (t) => {
+  const { people, anonymous, db } = await openRelease(t, '0.1.0');
+  const [{ email, password }] = people;
+  const { user_id } = await findMemberByEmail(db, email);
+  const old = await findPasswordHash(db, user_id);
+  await anonymous.post('/auth/login', { email, password });
+  const renewed = await findPasswordHash(db, user_id);
+  assert.match(old, /^scrypt\$16384\$8\$5\$/);
+  assert.match(renewed, /^scrypt\$32768\$8\$3\$/);
+
+  await renewPasswordHash(db, user_id, old, 'from a sign-in that began earlier');
+  assert.equal(await findPasswordHash(db, user_id), renewed);
 });

@@ -35,5 +35,5 @@ export async function openRelease(t, version, prepare) {
   const url = `http://127.0.0.1:${server.port}`;
   const people = recording.people.map((person) => ({ ...person, ...createCaller(url, person.token) }));
   const personOf = (email) => people.find((person) => person.email === email);
-  return { ...recording, people, personOf, anonymous: createCaller(url) };
+  return { ...recording, people, personOf, db: server.db, anonymous: createCaller(url) };
 }
