@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useMember, useSiteView } from '../../context/WorkspaceContext.js';
 import { Toggle } from '../Form/ChoiceGroup.js';
 import { StaleCopyNotice } from '../home/CopyAge.js';
-import { machineTitle } from '../machines/MachineRow.js';
+import { machineTitle, typeUnlessNamed } from '../machines/MachineRow.js';
 import { Card } from '../ui/Card.js';
 import { Notice } from '../ui/Notice.js';
 import { Text } from '../ui/Text.js';
@@ -17,7 +17,7 @@ export function SheetHeader({ sheet, earlier, onKindChange, onOpenEarlier }) {
   const now = Date.now();
   const period = periodOfSheet(sheet, now, zone);
   const facts = [
-    sheet.machine.type_name,
+    typeUnlessNamed(sheet.machine),
     formatDay(dayOf(sheet.performed_at ?? now, zone)),
     member.display_name,
   ];

@@ -10,7 +10,7 @@ function TagOut({ reports }) {
   const isUnsaved = useWorkspaceState(({ queue }) => queue.some((item) => item.unsaved));
   return (
     <>
-      <Notice tone="stop" title="Do not use" message="Stop it, take the key out, and hang a tag on it." />
+      <Notice tone="stop" title="Do not use" message="Hang a tag on it, and take out any key." />
       {hasArrived ? (
         <Notice tone="ok" title="The report has reached the server" />
       ) : (

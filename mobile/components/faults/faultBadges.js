@@ -11,6 +11,9 @@ export const severityBadge = (entry) => ({
   label: SEVERITY_NAMES[entry.severity],
 });
 
+export const statusBadge = (fault) =>
+  SETTLED[fault.status] ?? { tone: 'error', label: FAULT_STATUS_NAMES.open };
+
 export const isUnsent = (entry) => Boolean(entry.queued || entry.draft_id);
 
 /** Badge's props for where a fault stands. A severity is shown only while it applies. */

@@ -1,8 +1,8 @@
-import { isStopUse, leadingReport } from '@eqi/core/faults';
-import { FAULT_STATUS_NAMES, SEVERITY_NAMES } from '@eqi/core/words';
+import { leadingReport } from '@eqi/core/faults';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { layout } from '../../styles/theme.js';
+import { severityBadge, statusBadge } from '../faults/faultBadges.js';
 import { PhotoStrip } from '../photos/PhotoStrip.js';
 import { Badge } from '../ui/Badge.js';
 import { ListRow } from '../ui/List.js';
@@ -15,18 +15,18 @@ export function InspectionFaults({ inspection: { id, answers, faults } }) {
     const report =
       fault.reports.findLast((other) => named.has(other.id) || other.inspection_id === id) ??
       leadingReport(fault);
-    const severity = SEVERITY_NAMES[report.severity];
-    const status = FAULT_STATUS_NAMES[fault.status];
+    const severity = severityBadge(report);
+    const status = statusBadge(fault);
     return (
       <View key={fault.id} style={layout.stack}>
         <ListRow
           title={`Fault: ${fault.item_text}`}
           subtitle={report.comment}
-          description={`${severity}, ${status}`}
+          description={`${severity.label}, ${status.label}`}
           onPress={() => navigation.navigate('FaultDetail', { faultId: fault.id })}
         >
-          <Badge tone={isStopUse(report) ? 'stop' : 'warning'} label={severity} />
-          <Badge tone={fault.status === 'open' ? 'error' : 'ok'} label={status} />
+          <Badge {...severity} />
+          <Badge {...status} />
         </ListRow>
         <PhotoStrip photoIds={report.photo_ids} photos={fault.photos} />
       </View>

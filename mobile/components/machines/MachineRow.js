@@ -6,6 +6,9 @@ import { ListRow } from '../ui/List.js';
 
 export const machineTitle = ({ mgmt_no, name }) => `${mgmt_no} · ${name}`;
 
+/** Its type, unless its name says the same. */
+export const typeUnlessNamed = ({ name, type_name }) => (name === type_name ? null : type_name);
+
 function checkBadge(view, machine, kind, today) {
   if (machine.status === 'retired') return { icon: 'archive', label: 'Retired' };
   if (kind === 'monthly') {
@@ -34,7 +37,7 @@ export function MachineRow({ machine, today, kind = 'pre_use', ...props }) {
   return (
     <ListRow
       title={machineTitle(machine)}
-      subtitle={[machine.type_name, machine.owner].filter(Boolean).join(' · ')}
+      subtitle={[typeUnlessNamed(machine), machine.owner].filter(Boolean).join(' · ')}
       description={badges.map((badge) => badge.label).join(', ')}
       {...props}
     >
