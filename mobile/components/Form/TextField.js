@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, layout, radius, size, space, typography } from '../../styles/theme.js';
@@ -33,17 +34,23 @@ export function FieldLabel({ label, note, noteColor }) {
 }
 
 /** `before` and `after` sit inside the box. With `hideLabel` the label is for screen readers only. */
-export function TextField({ label, hideLabel, note, hint, error, before, after, style, ...props }) {
+export function TextField({ label, hideLabel, note, hint, error, before, after, style, onBlur, ...props }) {
+  const [isFocused, setFocused] = useState(false);
   return (
     <View style={styles.field}>
       {!hideLabel && <FieldLabel label={label} note={note} noteColor={error ? colors.ng : undefined} />}
-      <View style={[styles.box, error && styles.invalid]}>
+      <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
         {before}
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.muted}
           style={[styles.input, props.multiline && styles.multiline, style]}
+          onFocus={() => setFocused(true)}
+          onBlur={() => {
+            setFocused(false);
+            onBlur?.();
+          }}
           {...props}
         />
         {after}
@@ -98,14 +105,17 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.card,
   },
-  invalid: { borderColor: colors.ng },
+  focused: { outlineWidth: 2, outlineStyle: 'solid', outlineColor: colors.primary },
+  invalid: { borderColor: colors.ng, outlineColor: colors.ng },
   input: {
     ...typography.body,
     flex: 1,
     minWidth: 0,
     minHeight: size.control,
     padding: space.md,
-    borderRadius: radius.control,
+    // The box shows the focus, as it also holds what is before and after the text.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
   },
   multiline: { minHeight: 88, textAlignVertical: 'top' },
   searchIcon: { paddingLeft: space.md },
