@@ -70,6 +70,8 @@ export const surfaces = {
 
 export const layout = {
   fill: { flex: 1 },
+  /** In a wrapping row: shares a line while its text fits, and else takes one of its own. */
+  grow: { flexGrow: 1, flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   stack: { gap: space.sm },

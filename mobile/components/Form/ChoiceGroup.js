@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, size, space } from '../../styles/theme.js';
+import { colors, layout, radius, size, space } from '../../styles/theme.js';
 import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
 
-/** One answer out of a few, as large buttons. An option is `{value, label, icon?, color?, grow?}`. */
+/** One answer out of a few, as large buttons. An option is `{value, label, icon?, color?}`. */
 export function ChoiceGroup({ label, options, value, onChange }) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map(({ color = colors.primary, icon = 'checkmark', grow = 1, ...option }) => {
+      {options.map(({ color = colors.primary, icon = 'checkmark', ...option }) => {
         const chosen = option.value === value;
         return (
           <Touchable
@@ -17,7 +17,7 @@ export function ChoiceGroup({ label, options, value, onChange }) {
             label={option.label}
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.choice, { flex: grow }, chosen && { backgroundColor: color, borderColor: color }]}
+            style={[styles.choice, chosen && { backgroundColor: color, borderColor: color }]}
           >
             {chosen && <Icon name={icon} size={18} color={colors.onFill} />}
             <Text variant="strong" color={chosen ? colors.onFill : undefined} style={styles.label}>
@@ -55,6 +55,7 @@ export function Toggle({ label, names, value, onChange }) {
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', gap: space.sm },
   choice: {
+    flex: 1,
     minHeight: size.control,
     flexDirection: 'row',
     alignItems: 'center',
@@ -66,10 +67,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   label: { flexShrink: 1, textAlign: 'center' },
-  toggle: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.sunken },
+  toggle: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.control,
+    backgroundColor: colors.sunken,
+  },
   segment: {
-    flexGrow: 1,
-    flexShrink: 1,
+    ...layout.grow,
     paddingHorizontal: space.xs,
     borderRadius: radius.control,
     borderWidth: 2,

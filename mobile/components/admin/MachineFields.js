@@ -39,8 +39,8 @@ export function MachineFields({ form, isNew, onChangeType }) {
   const { control, setFocus, watch } = form;
   return (
     <Card>
-      <View style={layout.row}>
-        <View style={layout.fill}>
+      <View style={layout.wrap}>
+        <View style={layout.grow}>
           <Text variant="hint">Type</Text>
           <Text variant="heading">{watch('type_name')}</Text>
         </View>

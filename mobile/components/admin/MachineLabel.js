@@ -13,11 +13,11 @@ const QUIET_ZONE = (SIZE / 21) * 4;
 export function MachineLabel({ machine }) {
   const payload = labelPayload(machine.qr_code);
   return (
-    <Card style={styles.card}>
-      <View accessible role="img" aria-label={`QR code of ${machine.mgmt_no}`}>
+    <Card>
+      <View accessible role="img" aria-label={`QR code of ${machine.mgmt_no}`} style={styles.code}>
         <QRCode value={payload} size={SIZE} quietZone={QUIET_ZONE} ecl="M" />
       </View>
-      <Text variant="label" selectable>
+      <Text variant="label" selectable style={layout.centredText}>
         {payload}
       </Text>
       <Text variant="hint" style={layout.centredText}>
@@ -27,4 +27,4 @@ export function MachineLabel({ machine }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { alignItems: 'center' } });
+const styles = StyleSheet.create({ code: { alignSelf: 'center' } });

@@ -13,9 +13,9 @@ import { ItemReport } from './ItemReport.js';
 import { ReadingField } from './ReadingField.js';
 
 const RESULTS = [
-  { value: 'ok', label: RESULT_NAMES.ok, color: colors.ok, icon: 'checkmark', grow: 4 },
-  { value: 'ng', label: RESULT_NAMES.ng, color: colors.ng, icon: 'close', grow: 4 },
-  { value: 'na', label: RESULT_NAMES.na, color: colors.na, icon: 'remove', grow: 3 },
+  { value: 'ok', label: RESULT_NAMES.ok, color: colors.ok, icon: 'checkmark' },
+  { value: 'ng', label: RESULT_NAMES.ng, color: colors.ng, icon: 'close' },
+  { value: 'na', label: RESULT_NAMES.na, color: colors.na, icon: 'remove' },
 ];
 
 /** Says what the item lacks. Once that is mended it keeps its room, so that the rows below stay put. */

@@ -2,7 +2,7 @@ import '../../device/qrDecoder';
 import { useIsFocused } from '@react-navigation/native';
 import { CameraView } from 'expo-camera';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useScanner } from '../../hooks/useScanner.js';
 import { colors, layout, radius, space } from '../../styles/theme.js';
 import { SubmissionNotice } from '../checklist/SubmissionNotice.js';
@@ -34,11 +34,8 @@ export function Viewfinder({ onPickByHand }) {
       )}
       <View style={styles.aim}>
         <View style={styles.frame} />
-        <Text variant="label" color={colors.onFill} style={styles.guide}>
-          Point at the machine’s label
-        </Text>
       </View>
-      <View style={styles.overlay}>
+      <ScrollView alwaysBounceVertical={false} style={layout.fill} contentContainerStyle={styles.messages}>
         <SubmissionNotice />
         {hasFailed && (
           <Notice
@@ -48,17 +45,23 @@ export function Viewfinder({ onPickByHand }) {
           />
         )}
         <View style={layout.fill} />
-        <LabelNotice notice={notice} />
-        <View style={styles.controls}>
-          <Button
-            label={torch ? 'Torch off' : 'Torch'}
-            icon="flashlight"
-            variant={torch ? 'primary' : 'night'}
-            style={layout.fill}
-            onPress={() => setTorch(!torch)}
-          />
-          <Button label="Pick from list" variant="night" style={layout.fill} onPress={onPickByHand} />
-        </View>
+        {notice ? (
+          <LabelNotice notice={notice} />
+        ) : (
+          <Text variant="label" color={colors.onFill} style={styles.guide}>
+            Point at the machine’s label
+          </Text>
+        )}
+      </ScrollView>
+      <View style={styles.controls}>
+        <Button
+          label={torch ? 'Torch off' : 'Torch'}
+          icon="flashlight"
+          variant={torch ? 'primary' : 'night'}
+          style={layout.grow}
+          onPress={() => setTorch(!torch)}
+        />
+        <Button label="Pick from list" variant="night" style={layout.grow} onPress={onPickByHand} />
       </View>
     </View>
   );
@@ -72,7 +75,6 @@ const styles = StyleSheet.create({
     bottom: 72,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.lg,
   },
   frame: {
     width: '66%',
@@ -85,11 +87,12 @@ const styles = StyleSheet.create({
   },
   guide: {
     ...layout.centredText,
+    alignSelf: 'center',
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radius.control,
     backgroundColor: colors.night,
   },
-  overlay: { flex: 1, padding: space.md, gap: space.sm },
-  controls: { flexDirection: 'row', gap: space.md },
+  messages: { flexGrow: 1, padding: space.md, gap: space.sm },
+  controls: { ...layout.wrap, gap: space.md, padding: space.md, paddingTop: 0 },
 });

@@ -35,6 +35,7 @@ export function Screen({ title, action, banner, footer, scroll = true, scrollRef
       {scroll ? (
         <ScrollView
           ref={scrollRef}
+          style={layout.fill}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
@@ -43,7 +44,17 @@ export function Screen({ title, action, banner, footer, scroll = true, scrollRef
       ) : (
         <View style={layout.fill}>{children}</View>
       )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        // With large text or the keyboard open, a footer can be taller than the room that is left.
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          style={styles.footer}
+          contentContainerStyle={styles.footerContent}
+        >
+          {footer}
+        </ScrollView>
+      ) : null}
       <View style={{ height: bottom, backgroundColor: footer ? colors.card : colors.page }} />
     </KeyboardAvoidingView>
   );
@@ -61,9 +72,9 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1, paddingHorizontal: space.md, marginVertical: 10 },
   content: { flexGrow: 1, padding: space.md, gap: space.md },
+  footerContent: { padding: space.md, gap: space.sm },
   footer: {
-    padding: space.md,
-    gap: space.sm,
+    flexGrow: 0,
     backgroundColor: colors.card,
     borderTopWidth: 1,
     borderColor: colors.line,
