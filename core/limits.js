@@ -1,6 +1,7 @@
 export const MAX_JSON_BYTES = 1024 * 1024;
 export const MAX_CHECKLIST_ITEMS = 200;
 export const MAX_COMMENT_CHARACTERS = 500;
+export const MAX_COVERED_REPORTS = 10_000;
 export const MAX_PHOTOS = 5;
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 export const PHOTO_LONGEST_EDGE = 1600;

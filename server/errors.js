@@ -33,6 +33,8 @@ const ERRORS = {
   ],
 };
 
+export const ERROR_CODES = Object.keys(ERRORS);
+
 export class ApiError extends Error {
   /** `details` join the code and the message in the reply. */
   constructor(code, message = ERRORS[code][1], details = {}) {

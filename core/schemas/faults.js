@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_COVERED_REPORTS } from '../limits.js';
 import { SEVERITY_NAMES } from '../words.js';
 import { comment, day, id, instant, optional, photoIds, requiredText } from './fields.js';
 import { itemText } from './machines.js';
@@ -35,6 +36,11 @@ export const correctionSchema = z
     comment,
     corrected_at: day,
     photo_ids: photoIds,
-    covers: optional(z.array(id).min(1, 'A correction covers at least one report.')),
+    covers: optional(
+      z
+        .array(id)
+        .min(1, 'A correction covers at least one report.')
+        .max(MAX_COVERED_REPORTS, `A correction covers at most ${MAX_COVERED_REPORTS} reports.`),
+    ),
   })
   .refine(hasEvidence, { path: ['comment'], error: 'Say what was done, or add a photo.' });

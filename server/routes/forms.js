@@ -7,8 +7,11 @@ import { findOrganization } from '../data/organizations.js';
 import { ApiError } from '../errors.js';
 import { createFormMaker } from '../forms/maker.js';
 import { idParams } from './access.js';
+import { asFile } from './openapi.js';
 
 const CONTENT_TYPES = { pdf: 'application/pdf', csv: 'text/csv; charset=utf-8' };
+
+const answers = { 200: asFile(...Object.values(CONTENT_TYPES)) };
 
 const schema = {
   params: idParams.extend({ form: oneOf(FORM_NAMES), format: oneOf(CONTENT_TYPES) }),
@@ -29,7 +32,7 @@ export async function formRoutes(app, { db, config, clock }) {
 
   app.get(
     '/sites/:id/forms/:form.:format',
-    { config: { access: 'member', target: 'site' }, schema, exposeHeadRoute: false },
+    { config: { access: 'member', target: 'site', answers }, schema, exposeHeadRoute: false },
     async ({ target: site, params, query }, reply) => {
       const left = new AbortController();
       reply.raw.once('close', () => left.abort(new ApiError('invalid', 'The download was cancelled.')));

@@ -1,6 +1,4 @@
 import compress from '@fastify/compress';
-import swagger from '@fastify/swagger';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { notFound } from '../errors.js';
 import { guardRoutes } from './access.js';
 import { accountRoutes } from './accounts.js';
@@ -10,6 +8,7 @@ import { formRoutes } from './forms.js';
 import { inspectionRoutes } from './inspections.js';
 import { machineRoutes } from './machines.js';
 import { memberRoutes } from './members.js';
+import { describeRoutes, withNoBody } from './openapi.js';
 import { photoRoutes } from './photos.js';
 import { singleSignOnRoutes } from './singleSignOn.js';
 import { siteRoutes } from './sites.js';
@@ -30,12 +29,6 @@ const ROUTES = [
   formRoutes,
 ];
 
-const OPENAPI = {
-  openapi: '3.1.0',
-  info: { title: 'Construction Equipment Inspection', version: '1' },
-  components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
-};
-
 function prepareExchange(request, reply, done) {
   const { headers } = request;
   // HTTP clients label even an empty body, which Fastify would then fail to parse.
@@ -52,12 +45,15 @@ export async function api(app, { context }) {
     if (route.method !== 'GET') route.compress = false;
   });
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
-  await app.register(swagger, { openapi: OPENAPI, transform: jsonSchemaTransform });
+  await describeRoutes(app);
   app.setNotFoundHandler(() => {
     throw notFound('address');
   });
 
-  app.get('/health', { config: { access: 'public' } }, (request, reply) => reply.code(204).send());
-  app.get('/openapi.json', { config: { access: 'public' } }, async () => app.swagger());
+  app.get(
+    '/health',
+    { config: { access: 'public', answers: { 204: withNoBody('The process is up.') } } },
+    (request, reply) => reply.code(204).send(),
+  );
   for (const routes of ROUTES) app.register(routes, context);
 }

@@ -4,6 +4,7 @@ import multipart from '@fastify/multipart';
 import { z } from 'zod';
 import { readPhoto } from '../services/photoFiles.js';
 import { savePhoto } from '../services/photos.js';
+import { asFile } from './openapi.js';
 
 const uploadSchema = z.object({
   id,
@@ -45,7 +46,10 @@ export async function photoRoutes(app, context) {
 
   app.get(
     '/photos/:id',
-    { config: { access: 'member', target: 'photo' }, schema: { querystring: sizeQuery } },
+    {
+      config: { access: 'member', target: 'photo', answers: { 200: asFile('image/jpeg') } },
+      schema: { querystring: sizeQuery },
+    },
     async ({ target, query }, reply) => {
       const bytes = await readPhoto(context.config.photoDir, target.object_key, query.size);
       // A photo never changes, but whoever signs in next on that browser may not be allowed to see it.

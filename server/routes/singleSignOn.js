@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { signInByClaims } from '../services/verifiedSignIn.js';
 import { APPS, createSingleSignOn, returnAddress } from '../services/singleSignOn.js';
+import { withNoBody } from './openapi.js';
 
 const startSchema = z.object({ app: z.enum(APPS, `must be one of ${APPS.join(', ')}`) });
 
@@ -17,8 +18,11 @@ export async function singleSignOnRoutes(app, context) {
 
   app.post('/auth/sso/start', { config, schema: { body: startSchema } }, ({ body }) => sso.start(body.app));
 
-  app.get('/auth/sso/callback', { config }, ({ query }, reply) =>
-    reply.header('referrer-policy', 'no-referrer').redirect(returnAddress(context.config, query)),
+  app.get(
+    '/auth/sso/callback',
+    { config: { ...config, answers: { 302: withNoBody('Back to the app.') } } },
+    ({ query }, reply) =>
+      reply.header('referrer-policy', 'no-referrer').redirect(returnAddress(context.config, query)),
   );
 
   app.post('/auth/sso/finish', { config, schema: { body: finishSchema } }, async ({ body }) =>
