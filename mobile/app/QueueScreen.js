@@ -26,6 +26,8 @@ const BADGES = {
   conflict: { tone: 'warning', label: 'Conflict' },
 };
 
+const NEXT_STEP = 'It stays on this phone. If Retry does not help, show this to your supervisor.';
+
 const tellNotChanged = (error) => tell({ title: 'Not changed', message: describeSaveFailure(error) });
 
 function QueueItem({ item }) {
@@ -53,6 +55,7 @@ function QueueItem({ item }) {
         {item.stop_use ? <Badge tone="stop" label="Stop use" /> : null}
       </View>
       {item.reason ? <Text>{item.reason}</Text> : null}
+      {item.state === 'refused' && <Text variant="hint">{NEXT_STEP}</Text>}
       <View style={layout.row}>
         {item.existing ? (
           <Button

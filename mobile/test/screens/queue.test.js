@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { anInspection } from '../../../server/test/support/records.js';
 import { launchAs, press, relaunch, signIn, startSite, type } from '../support/app.js';
+import { setPhoneClock } from '../support/clock.js';
 import { addMachineWith, answer, HOSES, pick, storedInspections } from '../support/sheet.js';
 
 const BANNER = /^\d+ queued/;
@@ -47,6 +48,26 @@ test('the banner opens the list, which gives the reason and retries', async () =
   expect(await storedInspections(world)).toHaveLength(1);
 });
 
+test('Home says how old its copy of the site is, and past an hour the checklist does too', async () => {
+  const { world, goOffline } = await startSite();
+  const machine = await addMachineWith(world, [HOSES]);
+  await launchAs(world, world.inspector);
+  await screen.findByText('Site updated just now');
+  await goOffline();
+  const downloaded = Date.now();
+  for (const [minutes, age, warnings] of [
+    [30, '30 minutes', 0],
+    [180, '3 hours', 1],
+  ]) {
+    setPhoneClock(downloaded + minutes * 60_000);
+    await relaunch();
+    await screen.findByText(`Site updated ${age} ago · no connection`);
+    await pick(machine);
+    await screen.findByText('0 of 1 answered');
+    expect(screen.queryAllByText(`Site last updated ${age} ago`)).toHaveLength(warnings);
+  }
+});
+
 test('Q5: a stop-use fault arrives with no tap though its inspection is refused, and the prompt opens', async () => {
   const { world, machine, goOnline } = await queueOne('NG');
   const theirs = await inspectElsewhere(world, machine);
@@ -82,6 +103,7 @@ test('a refused record stays with its reason, and goes only when the user confir
   await goOnline();
   await press('1 queued · 1 needs your attention');
   expect(await screen.findByText(/inspector role/i)).toBeOnTheScreen();
+  expect(screen.getByText(/show this to your supervisor/)).toBeOnTheScreen();
   await press('Remove');
   await press('Cancel');
   expect(screen.getByText('M1 · Pre-use check')).toBeOnTheScreen();
