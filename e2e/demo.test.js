@@ -3,17 +3,14 @@ import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
-import { fromRoot } from '../scripts/lib/run.js';
-import { startProcess } from '../server/test/support/installation.js';
 import { createCaller } from '../server/test/support/world.js';
 import { startBrowser } from './support/browser.js';
 import { shown } from './support/checklist.js';
+import { startDemo } from './support/demo.js';
 
 test('the demo prints sign-ins and labels that work, holds a month of history, and cleans up', async (t) => {
-  const env = { ...process.env, PORT: '0', HOST: '', PUBLIC_URL: '' };
-  const demo = await startProcess([process.execPath, fromRoot('scripts/demo.js')], { env }, /Ctrl\+C/);
-  t.after(() => demo.stop());
-  const [, password] = demo.output().match(/with the password (\S+)/);
+  const demo = await startDemo(t);
+  const { password } = demo;
   const [, labels] = demo.output().match(/Labels to scan: (.*)/);
   assert.match(await readFile(labels, 'latin1'), /^%PDF/);
 
