@@ -35,6 +35,11 @@ export const startOfDay = (day, timeZone) => moment.tz(day, timeZone).toISOStrin
 
 export const lastDayOfMonth = (dayOrMonth) => moment.utc(dayOrMonth).endOf('month').format(DAY);
 
+export const wholeMonth = (dayOrMonth) => ({
+  from: `${dayOrMonth.slice(0, 7)}-01`,
+  to: lastDayOfMonth(dayOrMonth),
+});
+
 /** Where a phone's time is filed. One far ahead of the server would block tomorrow's check. */
 export function fileTime(claimed, receivedAt) {
   const time = new Date(claimed).toISOString();

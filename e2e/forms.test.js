@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buffer } from 'node:stream/consumers';
 import { labelPayload } from '@eqi/core/labels';
+import { FORM_NAMES } from '@eqi/core/schemas/forms';
 import sharp from 'sharp';
 import { csvRows, findQrCodes, pageTexts, printPages } from '../server/test/support/formFiles.js';
 import { itemCard, shown, tap } from './support/checklist.js';
@@ -36,6 +37,19 @@ test('check 12: the monthly inspection list is a PDF with each machine and its r
     december.map((row) => `${row.Month} ${row.Status}`),
     Array(4).fill('="2026-12" Not inspected'),
   );
+});
+
+test('each of the five forms downloads as a PDF and as a CSV that keeps 007 as text', async (t) => {
+  const { open, world, crane } = await startOffice(t);
+  await world.admin.put(`/machines/${crane.id}`, { ...crane, mgmt_no: '007' });
+  const page = await open('forms');
+  for (const name of Object.values(FORM_NAMES)) {
+    await page.getByRole('radio', { name }).check();
+    const [firstPage] = await pageTexts((await download(page, 'PDF')).bytes);
+    assert.match(firstPage, new RegExp(`^${name} .* 007 移動式クレーン`));
+    const [firstRow] = csvRows((await download(page, 'CSV')).bytes);
+    assert.equal(firstRow['Management number'], '="007"');
+  }
 });
 
 test("a bad range and the server's refusal are each explained on the page", async (t) => {

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import sharp from 'sharp';
 import { aFault, aPhotoForm, anInspection } from '../server/test/support/records.js';
-import { audit, button, link, rowsOf, startOffice } from './support/office.js';
+import { audit, button, link, rowsOf, startOffice, waitForFocus } from './support/office.js';
 
 async function tabTo(page, target) {
   await target.waitFor();
@@ -25,6 +25,7 @@ test('an approver reads, guides and approves an inspection by keyboard alone', a
   await tabTo(page, button(page, 'Approve'));
   await page.keyboard.press('Enter');
   await page.getByText('Approved. Its answers can no longer change.').waitFor();
+  await waitForFocus(link(page, 'See what else is waiting'));
   await tabTo(page, page.getByLabel('Guidance for the inspector'));
   await page.keyboard.type('Keep it <b>tagged</b> out');
   await page.keyboard.press('Tab');
@@ -33,8 +34,8 @@ test('an approver reads, guides and approves an inspection by keyboard alone', a
   await page.getByRole('listitem').getByText('Keep it <b>tagged</b> out').waitFor();
   const { status, guidance } = await world.admin.get(`/inspections/${waiting.id}`);
   assert.deepEqual([status, guidance], ['approved', 'Keep it <b>tagged</b> out']);
-  await link(page, 'Faults').click();
-  await rowsOf(page, 'Faults', 3);
+  await link(page, 'See what else is waiting').press('Enter');
+  await rowsOf(page, 'Inspections', 3);
 });
 
 test('a return needs a reason, which is lost neither by leaving nor by a failed save', async (t) => {

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { addDays } from '@eqi/core/periods';
 import { anInspection } from '../server/test/support/records.js';
-import { audit, button, link, rowsOf, startOffice } from './support/office.js';
+import { audit, button, link, rowsOf, startOffice, waitForFocus } from './support/office.js';
 
 test("Today counts the site's day, and each count leads to its list", async (t) => {
   const page = await (await startOffice(t)).open('');
@@ -54,6 +54,28 @@ test('filters narrow a list, stay in the URL, and follow a change of site', asyn
   await audit(page, 'inspections-empty');
 });
 
+test('the arrow keys go through the sites, and the switcher keeps the focus', async (t) => {
+  const { open, world, otherSite } = await startOffice(t);
+  const lastSite = await world.addSite();
+  const page = await open('forms');
+  await waitForFocus(page.getByRole('heading', { name: 'Forms' }));
+  await page.getByLabel('Site', { exact: true }).focus();
+  for (const { name } of [otherSite, lastSite]) {
+    await page.keyboard.press('ArrowDown');
+    await page.getByText(`For ${name}`).waitFor();
+  }
+});
+
+test('a link to the records of a machine that has left does not claim to show all machines', async (t) => {
+  const { open, moved } = await startOffice(t);
+  const page = await open(`inspections?machine_id=${moved.id}`);
+  await rowsOf(page, 'Inspections', 1);
+  const filter = page.getByLabel('Machine', { exact: true });
+  assert.equal(await filter.locator(':checked').innerText(), 'Other');
+  await filter.selectOption('All');
+  await rowsOf(page, 'Inspections', 9);
+});
+
 test('a long list is paged, both ways', async (t) => {
   const { open, world, idle } = await startOffice(t);
   for (let back = 1; back <= 104; back += 1) {
@@ -63,6 +85,7 @@ test('a long list is paged, both ways', async (t) => {
   const page = await open(`inspections?machine_id=${idle.id}`);
   await link(page, 'Next page').click();
   await link(page, '12 Nov 2026, 09:00').waitFor();
+  await waitForFocus(page.getByRole('heading', { name: 'Inspections' }));
   await link(page, 'Next page').click();
   assert.match((await rowsOf(page, 'Inspections', 5)).at(-1), /^19 Sep 2026/);
   await link(page, 'Previous page').click();

@@ -26,6 +26,8 @@ export const button = (page, name) => page.getByRole('button', { name, exact: tr
 
 export const link = (page, name) => page.getByRole('link', { name, exact: typeof name === 'string' });
 
+export const waitForFocus = (target) => target.and(target.page().locator(':focus')).waitFor();
+
 /** Waits until a table has this many rows, then gives each row's words. */
 export async function rowsOf(page, table, count) {
   const rows = page.getByRole('table', { name: table, exact: true }).locator('tbody tr');

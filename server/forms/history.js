@@ -6,7 +6,7 @@ import { groupBy } from '../data/rows.js';
 
 const NOT_YET = '9999-12-31';
 
-export const overlaps = (a, b) => a.from <= b.to && b.from <= a.to;
+const overlaps = (a, b) => a.from <= b.to && b.from <= a.to;
 
 export const includesDay = (span, day) => span.from <= day && day <= span.to;
 

@@ -1,5 +1,5 @@
 import { counts, describeStatus } from '@eqi/core/inspections';
-import { formatDay, formatMonth } from '@eqi/core/periods';
+import { formatDay, formatMonth, wholeMonth } from '@eqi/core/periods';
 import { describeLimits, describeReading } from '@eqi/core/readings';
 import { RESULT_NAMES } from '@eqi/core/words';
 import { groupBy } from '../data/rows.js';
@@ -7,7 +7,6 @@ import { ANSWER_COLUMNS, answerRowsOf } from './answerRows.js';
 import { departureBy, faultsDuring, includesDay } from './history.js';
 import { isolated } from './pdf/direction.js';
 import { addNotice, addTable, startTable } from './pdf/table.js';
-import { wholeMonth } from './source.js';
 import {
   departureName,
   describeCorrections,

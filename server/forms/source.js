@@ -1,4 +1,12 @@
-import { addDays, dayOf, formatDateTime, formatTime, lastDayOfMonth, startOfDay } from '@eqi/core/periods';
+import {
+  addDays,
+  dayOf,
+  formatDateTime,
+  formatTime,
+  lastDayOfMonth,
+  startOfDay,
+  wholeMonth,
+} from '@eqi/core/periods';
 import { findLastInspection, readMachineHistories, streamInspections } from '../data/forms.js';
 import { buildHistories, includesDay, reportsDuring, wasAtSite } from './history.js';
 
@@ -6,8 +14,6 @@ import { buildHistories, includesDay, reportsDuring, wasAtSite } from './history
 const ZONE_SLACK_DAYS = 2;
 
 const clamp = (day, { from, to }) => [from, day, to].sort()[1];
-
-export const wholeMonth = (month) => ({ from: `${month}-01`, to: lastDayOfMonth(month) });
 
 /** The part of each month that lies in the span, up to the month of `today`. */
 function monthsOf(span, today) {

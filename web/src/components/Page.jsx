@@ -1,12 +1,18 @@
 import { useEffect, useRef } from 'react';
+import { useLocation } from 'react-router';
 import { TabTitle } from './Brand.jsx';
 
-/** Focus moves to the heading of a page that opens, so the keyboard need not cross the menu again. */
+/**
+ * After a link is followed, focus moves to the heading, so the keyboard need not cross the menu again.
+ * A control that changed the address, such as a filter or the site switcher, keeps it.
+ */
 export function Page({ title, subtitle, children }) {
   const heading = useRef(null);
+  const { key } = useLocation();
   useEffect(() => {
-    heading.current.focus({ preventScroll: true });
-  }, []);
+    if (!document.activeElement.matches('input, select, button'))
+      heading.current.focus({ preventScroll: true });
+  }, [key]);
   return (
     <>
       <TabTitle>{title}</TabTitle>

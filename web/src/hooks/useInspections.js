@@ -25,7 +25,11 @@ export const useInspection = (id) =>
 /** A refusal reloads the record too, since it often means that another approver acted first. */
 export function useReview({ id, revision }) {
   const queryClient = useQueryClient();
-  const onSettled = () => queryClient.invalidateQueries();
+  function onSettled() {
+    // A kept list would show this record as waiting, and then shift its rows under the pointer.
+    queryClient.removeQueries({ type: 'inactive' });
+    return queryClient.invalidateQueries();
+  }
   const path = `/inspections/${id}`;
   return {
     approve: useMutation({ mutationFn: () => api.post(`${path}/approve`, { revision }), onSettled }),

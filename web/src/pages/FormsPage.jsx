@@ -1,7 +1,8 @@
-import { addDays, dayOf, lastDayOfMonth } from '@eqi/core/periods';
+import { addDays, dayOf, wholeMonth } from '@eqi/core/periods';
 import { FORM_NAMES, PAPER_NAMES } from '@eqi/core/schemas/forms';
 import { useState } from 'react';
-import { Choice, DAY_FILTERS } from '../components/Filters.jsx';
+import { Choice } from '../components/Choice.jsx';
+import { DAY_FILTERS } from '../components/Filters.jsx';
 import { Download } from '../components/forms/Download.jsx';
 import { LabelChooser } from '../components/forms/LabelChooser.jsx';
 import { Page, Panel } from '../components/Page.jsx';
@@ -17,8 +18,6 @@ const DESCRIPTIONS = {
 };
 
 const LABEL_SCOPES = { all: 'All machines', chosen: 'Chosen machines' };
-
-const monthOf = (day) => ({ from: `${day.slice(0, 7)}-01`, to: lastDayOfMonth(day) });
 
 function FormList({ form, onChoose }) {
   return (
@@ -46,8 +45,8 @@ export function FormsPage() {
   const { site } = useSite();
   const [values, change] = useFilterControls();
   const [chosen, setChosen] = useState([]);
-  const thisMonth = monthOf(dayOf(Date.now(), site.time_zone));
-  const months = { 'This month': thisMonth, 'Last month': monthOf(addDays(thisMonth.from, -1)) };
+  const thisMonth = wholeMonth(dayOf(Date.now(), site.time_zone));
+  const months = { 'This month': thisMonth, 'Last month': wholeMonth(addDays(thisMonth.from, -1)) };
   const settings = { ...thisMonth, paper: 'a4', labels: 'all', ...values };
   const { from, to, paper, labels } = settings;
   const form = Object.hasOwn(FORM_NAMES, values.form) ? values.form : 'machines';

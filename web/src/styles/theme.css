@@ -143,6 +143,7 @@ h3 {
 
 .typed {
   white-space: pre-wrap;
+  unicode-bidi: plaintext;
 }
 
 .address {

@@ -1,7 +1,7 @@
 import { counted } from '@eqi/core/words';
 import { useState } from 'react';
 import { describeMachine, isInUse, matchesSearch, useMachines } from '../../hooks/useMachines.js';
-import { Choice } from '../Filters.jsx';
+import { Choice } from '../Choice.jsx';
 import { Loaded } from '../Loaded.jsx';
 import { Empty } from '../Page.jsx';
 

@@ -1,8 +1,9 @@
 import { isOwnInspection } from '@eqi/core/permissions';
 import { guidanceSchema, returnSchema } from '@eqi/core/schemas/inspections';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { Link } from 'react-router';
 import { useReview } from '../../hooks/useInspections.js';
-import { useSite } from '../../hooks/useSite.js';
+import { useSite, useSitePath } from '../../hooks/useSite.js';
 import { mayDiscardText, useUnsavedWarning } from '../../hooks/useUnsavedWarning.js';
 import { ActionButton } from '../ActionButton.jsx';
 import { ErrorAlert } from '../ErrorAlert.jsx';
@@ -17,6 +18,20 @@ const OUTCOMES = {
   draft: 'This record is not counted, so it needs no approval.',
 };
 
+/** It takes the focus from the button that has just gone. */
+function LinkToQueue() {
+  const pathTo = useSitePath();
+  const link = useRef(null);
+  useEffect(() => {
+    if (document.activeElement === document.body) link.current.focus();
+  }, []);
+  return (
+    <Link ref={link} className="d-inline-block mt-2" to={pathTo('inspections?status=waiting')}>
+      See what else is waiting
+    </Link>
+  );
+}
+
 function Decision({ inspection, approve, sendBack }) {
   const isOwn = isOwnInspection(useSite().member, inspection);
   const [isReturning, setReturning] = useState(false);
@@ -27,6 +42,7 @@ function Decision({ inspection, approve, sendBack }) {
       <p role="status" className="mb-0">
         {!isWaiting && OUTCOMES[inspection.superseded_by ? 'superseded' : inspection.status]}
       </p>
+      {!isWaiting && (approve.isSuccess || sendBack.isSuccess) && <LinkToQueue />}
       {isWaiting && (
         <div className="d-flex flex-wrap gap-2">
           <ActionButton

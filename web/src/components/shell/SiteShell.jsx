@@ -30,7 +30,7 @@ export function SiteShell() {
     <div className="shell">
       <SideMenu organization={organization} />
       <TopBar site={site} sites={sites} member={member} />
-      <main id="content" key={site.id}>
+      <main key={site.id}>
         <Outlet context={{ site, sites, member }} />
       </main>
     </div>
