@@ -25,6 +25,23 @@ function watchFiles(sqlite) {
   };
 }
 
+/** The driver's own rows are hash tables to V8. These share one shape, so they are quicker to use. */
+function withFastRows(statement) {
+  const names = statement.columns().map(({ name }) => name);
+  const blank = { ...Object.fromEntries(names.map((name) => [name, null])) };
+  function toRow(values) {
+    const row = { ...blank };
+    for (let at = 0; at < names.length; at += 1) row[names[at]] = values[at];
+    return row;
+  }
+  statement.raw();
+  return {
+    reader: true,
+    readonly: statement.readonly,
+    all: (parameters) => statement.all(parameters).map(toRow),
+  };
+}
+
 // Kysely prepares each statement anew, which costs SQLite more than running it.
 function forKysely(sqlite) {
   const statements = new Map();
@@ -35,7 +52,10 @@ function forKysely(sqlite) {
       // On a full disk SQLite rolls back by itself. A second rollback would fail, and hide the cause.
       if (text === 'rollback' && !sqlite.inTransaction) return sqlite.prepare('select 1');
       if (statements.size > MAX_CACHED_STATEMENTS) statements.clear();
-      if (!statements.has(text)) statements.set(text, sqlite.prepare(text));
+      if (!statements.has(text)) {
+        const prepared = sqlite.prepare(text);
+        statements.set(text, prepared.reader ? withFastRows(prepared) : prepared);
+      }
       const statement = statements.get(text);
       const startsWrite = !sqlite.inTransaction && !(statement.reader && statement.readonly);
       if (startsWrite) requireFiles();
