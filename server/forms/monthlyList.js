@@ -43,7 +43,7 @@ async function readMonth(source, span) {
 }
 
 const missingCell = ({ missing, departure }) => ({
-  text: joined([missing, departure && `${departureName(departure)} ${formatDay(departure.to)}`]),
+  text: joined([missing, departure && `${departureName(departure)}\n${formatDay(departure.to)}`]),
   bold: true,
 });
 
