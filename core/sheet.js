@@ -92,6 +92,7 @@ export function reopen(sheet, inspection) {
     method: inspection.method,
     supersedes: inspection.supersedes_id ? { id: inspection.supersedes_id, period: inspection.period } : null,
     return_reason: inspection.return_reason,
+    returned_revision: inspection.revision,
   };
 }
 
@@ -226,7 +227,7 @@ export const findBlockedItems = (sheet) =>
 
 /** The record to queue for a sheet with no blocked item. */
 export function toInspection(sheet, timeZone) {
-  const { id, site_id, machine_id, kind, method, performed_at, supersedes } = sheet;
+  const { id, site_id, machine_id, kind, method, performed_at, supersedes, returned_revision } = sheet;
   // A copy chosen before midnight and first answered after it is simply the new day's check.
   const isCopy = supersedes?.period === periodOf(kind, performed_at, timeZone);
   const answers = sheet.items.map((item) => {
@@ -251,5 +252,6 @@ export function toInspection(sheet, timeZone) {
     supersedes_id: isCopy ? supersedes.id : null,
     answers,
     faults,
+    ...(returned_revision && { returned_revision }),
   };
 }

@@ -55,13 +55,16 @@ const contentOf = ({ machine_id, kind, performed_at, supersedes_id, answers }) =
 export const reportsOf = ({ id, machine_id, site_id, faults = [] }) =>
   faults.map((report) => ({ ...report, machine_id, site_id, inspection_id: id }));
 
-/** `stored` is the server's summary of this inspection, if the phone has one. */
-export function addInspection(steps, { id, faults = [], ...inspection }, context) {
+/**
+ * `stored` is the server's summary of this inspection, if the phone has one. An edit names the revision that
+ * was returned, since its draft can outlast the copy of the site that it was opened from.
+ */
+export function addInspection(steps, { id, faults = [], returned_revision = 0, ...inspection }, context) {
   const { known, stored, now } = context;
   const added = reportsOf({ id, faults, ...inspection }).flatMap((report) => reportSteps(report, context));
   const earlier = steps.find((step) => step.type === 'inspection');
-  const wasReturned =
-    earlier?.reply && stored?.status === 'returned' && stored.revision >= earlier.body.revision;
+  const lastReturned = Math.max(returned_revision, stored?.status === 'returned' ? stored.revision : 0);
+  const wasReturned = earlier?.reply && lastReturned >= earlier.body.revision;
   if (earlier && !wasReturned && contentOf(earlier.body) === contentOf(inspection))
     return extend(steps, added);
 
@@ -72,7 +75,7 @@ export function addInspection(steps, { id, faults = [], ...inspection }, context
     faults: faults.flatMap((report) => queued.find((other) => other.id === report.id) ?? []),
     status: 'submitted',
     submitted_at: now,
-    revision: Math.max(earlier?.body.revision ?? 0, stored?.revision ?? 0) + 1,
+    revision: Math.max(earlier?.body.revision ?? 0, stored?.revision ?? 0, returned_revision) + 1,
   };
   return [...steps.filter((step) => step !== earlier), ...added, newStep('inspection', id, body)];
 }

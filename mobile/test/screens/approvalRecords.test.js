@@ -1,6 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { aReport, submitAs } from '../../../server/test/support/records.js';
-import { launchAs, press, startSite, type } from '../support/app.js';
+import { launchAs, press, relaunch, startSite, type } from '../support/app.js';
 import { addShortMachine, answerItem, storedInspections } from '../support/shortSheets.js';
 
 const DAY_MS = 86_400_000;
@@ -94,6 +95,28 @@ test('an edit of a returned inspection is discarded, and the next edit is kept a
   await press('Submit');
   await screen.findByText(/^M-001 sent/);
   expect((await world.admin.get(`/inspections/${id}`)).answers[0].result).toBe('na');
+});
+
+test('an edit is sent as the next revision, though the phone restarts with a copy from before the return', async () => {
+  const { world, goOffline, goOnline } = await startSite();
+  const machine = await world.addMachine();
+  await launchAs(world, world.inspector);
+  await screen.findByText('0 of 1');
+  const older = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  const { id } = await submitAs(world.inspector, machine);
+  await world.approver.post(`/inspections/${id}/return`, { reason: 'Look again' });
+  await relaunch();
+  await press(/^Returned: M-001/);
+  await answerItem(1, 'N/A');
+
+  await goOffline();
+  await AsyncStorage.multiSet(older);
+  await relaunch();
+  await press(/^Finish M-001/);
+  await press('Submit');
+  await goOnline();
+  await screen.findByText(/^M-001 sent/);
+  expect(await storedInspections(world)).toMatchObject([{ id, revision: 2, status: 'submitted' }]);
 });
 
 test('an inspection returned since the last download is edited from its detail, twice over, and keeps its fault', async () => {

@@ -93,6 +93,25 @@ test('a returned inspection is edited and resubmitted, even unchanged, and even 
   assert.equal((await listed('faults'))[0].reports.length, 1);
 });
 
+test('an edit of a returned inspection is accepted though the copy that it was opened from is gone', async (t) => {
+  const { phone, addPhone, stored, inspection, sendBack, edited } = await haveOneReturned(t);
+  // First unchanged, on the phone that made it, then on one that holds no record of it.
+  for (const [each, returned_revision, result] of [
+    [phone, 1, 'ok'],
+    [addPhone(), 2, 'na'],
+  ]) {
+    for (const key of each.values.keys()) if (key.includes('|copy|')) each.values.delete(key);
+    each.online = false;
+    const ws = await each.start();
+    const edit = { ...edited(result), returned_revision };
+    await Promise.all([ws.submit(edit), ws.submit(edit)]);
+    await each.reconnect(ws);
+    const { status, revision } = await stored(`/inspections/${inspection.id}`);
+    assert.deepEqual([status, revision, ws.getState().queue], ['submitted', returned_revision + 1, []]);
+    await sendBack();
+  }
+});
+
 test("a late save can't bring back a discarded edit of a returned inspection, or spoil the next", async (t) => {
   const { ws, phone, inspection } = await haveOneReturned(t);
   const [discarded, next] = ['first', 'second'].map((edit_id) => aDraft(inspection, { edit_id }));

@@ -62,12 +62,10 @@ export function createWorker({ phone, dice, ledger, siteId, onDraftStored }) {
     },
     resubmit({ returned }) {
       if (returned.length === 0) return;
-      const { id, machine_id, site_id, kind, method, performed_at, supersedes_id, answers } =
+      const { id, machine_id, site_id, kind, method, performed_at, supersedes_id, answers, revision } =
         dice.pick(returned);
-      return begin(
-        'inspection',
-        marked({ id, machine_id, site_id, kind, method, performed_at, supersedes_id, answers, faults: [] }),
-      );
+      const kept = { id, machine_id, site_id, kind, method, performed_at, supersedes_id, answers };
+      return begin('inspection', marked({ ...kept, faults: [], returned_revision: revision }));
     },
     report: (view, machine) => begin('report', newReport(machine)),
     correct({ openFaults }) {
