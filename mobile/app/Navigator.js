@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 import { SiteGate } from '../components/home/SiteGate.js';
 import { DialogHost } from '../components/Modal/DialogHost.js';
 import { ScreenBoundary } from '../components/ui/ScreenBoundary.js';
+import { TapShield } from '../components/ui/TapShield.js';
 import { useSession } from '../context/SessionContext.js';
 import { useMember, WorkspaceProvider } from '../context/WorkspaceContext.js';
 import { useConflictPrompt } from '../hooks/useConflictPrompt.js';
@@ -108,6 +109,7 @@ export function Navigator() {
     <WorkspaceProvider key={token}>
       <ServerData>
         <SignedIn />
+        <TapShield />
         <DialogHost />
       </ServerData>
     </WorkspaceProvider>

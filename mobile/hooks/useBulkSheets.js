@@ -7,6 +7,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { announceSubmission } from '../components/checklist/SubmissionNotice.js';
 import { confirm, tell } from '../components/Modal/questions.js';
+import { shieldFromSecondTap } from '../components/ui/TapShield.js';
 import { useSiteView, useWorkspace, useWorkspaceState } from '../context/WorkspaceContext.js';
 import { sendReadyStopUse } from './stopUse.js';
 import { describeSaveFailure } from './useDraft.js';
@@ -90,6 +91,7 @@ export function useBulkSheets(bulkId, onBlocked) {
     setFinishing(true);
     try {
       await task();
+      shieldFromSecondTap();
       if (navigation.isFocused()) navigation.goBack();
     } catch (error) {
       setFinishing(false);

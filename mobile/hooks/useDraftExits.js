@@ -2,6 +2,7 @@ import { isStopUse } from '@eqi/core/faults';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { ask, confirm, tell } from '../components/Modal/questions.js';
+import { shieldFromSecondTap } from '../components/ui/TapShield.js';
 import { useWorkspace } from '../context/WorkspaceContext.js';
 import { heldStopUse } from './stopUse.js';
 import { describeSaveFailure } from './useDraft.js';
@@ -55,6 +56,7 @@ export function useDraftExits({ draft, isStored, saveError, actions }) {
     try {
       if (await isReady()) {
         await task();
+        shieldFromSecondTap();
         return navigation.goBack();
       }
     } catch (error) {

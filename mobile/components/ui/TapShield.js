@@ -1,0 +1,20 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { createStore } from '../../hooks/createStore.js';
+
+const DOUBLE_TAP_MS = 300;
+
+const isRaised = createStore(false);
+
+/** For a form that closes at once: the second tap of a double tap would press whatever lay beneath it. */
+export const shieldFromSecondTap = () => isRaised.set(true);
+
+export function TapShield() {
+  const raised = isRaised.useValue();
+  useEffect(() => {
+    if (!raised) return undefined;
+    const timer = setTimeout(() => isRaised.set(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [raised]);
+  return raised ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+}
