@@ -42,9 +42,10 @@ export const wholeMonth = (dayOrMonth) => ({
 
 /** Where a phone's time is filed. One far ahead of the server would block tomorrow's check. */
 export function fileTime(claimed, receivedAt) {
-  const time = new Date(claimed).toISOString();
-  return new Date(claimed) - new Date(receivedAt) > MAX_CLOCK_LEAD_MS
-    ? { time: new Date(receivedAt).toISOString(), claimed_at: time }
+  const [claim, receipt] = [new Date(claimed), new Date(receivedAt)];
+  const time = claim.toISOString();
+  return claim - receipt > MAX_CLOCK_LEAD_MS
+    ? { time: receipt.toISOString(), claimed_at: time }
     : { time, claimed_at: null };
 }
 

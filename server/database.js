@@ -67,13 +67,15 @@ function forKysely(sqlite) {
 function sqliteDialect(file) {
   mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
   const sqlite = new Sqlite(file);
+  // A Submit flushes a page of each of 12 indexes, so small pages are quicker. Only a new database takes this.
+  sqlite.pragma('page_size = 2048');
   sqlite.pragma('journal_mode = WAL');
   // Without FULL, a commit that was acknowledged can be lost in a power cut.
   sqlite.pragma('synchronous = FULL');
   // 4 MB. The system's own cache holds the rest.
   sqlite.pragma('cache_size = -4000');
   // Submits rewrite the same index pages, so a longer log (40 MB) is copied back far less often.
-  sqlite.pragma('wal_autocheckpoint = 10000');
+  sqlite.pragma('wal_autocheckpoint = 20000');
   return new SqliteDialect({ database: forKysely(sqlite) });
 }
 

@@ -30,9 +30,11 @@ function passesOpenFault({ answers, submitted_at }, openReports) {
   );
 }
 
-export const reportIdsIn = ({ answers, faults }) => [
-  ...new Set([...faults.map((report) => report.id), ...answers.flatMap((answer) => answer.fault_id ?? [])]),
-];
+export function reportIdsIn({ answers, faults }) {
+  const ids = new Set(faults.map((report) => report.id));
+  for (const { fault_id } of answers) if (fault_id) ids.add(fault_id);
+  return [...ids];
+}
 
 /** The record for an inspection that the server does not hold yet. */
 export function toRecord(id, sent, member, { timeZone, openReports }, now) {
