@@ -90,7 +90,7 @@ export function useBulkSheets(bulkId, onBlocked) {
   async function finish(failureTitle, task) {
     setFinishing(true);
     try {
-      await task();
+      await workspace.batch(task);
       shieldFromSecondTap();
       if (navigation.isFocused()) navigation.goBack();
     } catch (error) {

@@ -4,6 +4,7 @@ const GATHER_MS = 200;
 export function createListeners(clock) {
   const listeners = new Set();
   let timer = null;
+  let batches = 0;
 
   function stopGathering() {
     if (timer !== null) clock.clearTimeout(timer);
@@ -15,11 +16,23 @@ export function createListeners(clock) {
     for (const listener of [...listeners]) listener();
   }
 
-  return {
-    tell,
+  function tellSoon() {
+    if (listeners.size > 0) timer ??= clock.setTimeout(tell, GATHER_MS);
+  }
 
-    tellSoon() {
-      if (listeners.size > 0) timer ??= clock.setTimeout(tell, GATHER_MS);
+  return {
+    tell: () => (batches > 0 ? tellSoon() : tell()),
+    tellSoon,
+
+    /** While `work` does many actions in a row, they count as progress. Its end is told at once. */
+    async batch(work) {
+      batches += 1;
+      try {
+        return await work();
+      } finally {
+        batches -= 1;
+        tell();
+      }
     },
 
     subscribe(listener) {

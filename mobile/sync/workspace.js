@@ -149,6 +149,7 @@ export async function openWorkspace({ storage, api, clock, newId, photoFiles, ta
   return {
     ...actions,
     subscribe: listeners.subscribe,
+    batch: listeners.batch,
     saveDraft: drafts.save,
     discardDraft: drafts.finish,
     refresh: refresher.refresh,
