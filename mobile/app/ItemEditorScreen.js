@@ -14,6 +14,7 @@ import { Screen } from '../components/ui/Screen.js';
 import { Text } from '../components/ui/Text.js';
 import { useSiteView } from '../context/WorkspaceContext.js';
 import { useServerData } from '../hooks/useAdministration.js';
+import { useFirstScreenful } from '../hooks/useFirstScreenful.js';
 import { useItemEditor } from '../hooks/useItemEditor.js';
 import { confirmDiscard } from '../hooks/useLeaveGuard.js';
 import { space } from '../styles/theme.js';
@@ -24,9 +25,10 @@ function ItemList({ machine, kind, items, onKindChange }) {
   const editor = useItemEditor({ machineId: machine.id, kind, items });
   const { form, fields, open, actions, isDirty } = editor;
   const scrollRef = useAnimatedRef();
+  const screenful = useFirstScreenful();
   const changeKind = async (other) => (!isDirty || (await confirmDiscard())) && onKindChange(other);
   // The grid lays a new row out at its top first, and focusing the row would scroll there.
-  const sortable = fields.filter(({ id }) => !open?.isNew || id !== open.id);
+  const sortable = fields.filter(({ id }) => !open?.isNew || id !== open.id).slice(0, screenful);
   const cardFor = (id) => (
     <ItemCard key={id} control={form.control} id={id} isOpen={id === open?.id} actions={actions} />
   );
@@ -47,6 +49,7 @@ function ItemList({ machine, kind, items, onKindChange }) {
         customHandle
         sortEnabled={!open}
         overDrag="vertical"
+        itemsLayoutTransitionMode="reorder"
         activeItemScale={1}
         scrollableRef={scrollRef}
         onDragEnd={({ fromIndex, toIndex }) => actions.move(fromIndex, toIndex)}

@@ -1,7 +1,7 @@
 import { MAX_CHECKLIST_ITEMS } from '@eqi/core/limits';
 import { parseReading } from '@eqi/core/readings';
 import { machineItemsSchema } from '@eqi/core/schemas/machines';
-import { useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { z } from 'zod';
 import { tell } from '../components/Modal/questions.js';
@@ -42,44 +42,44 @@ export function useItemEditor({ machineId, kind, items }) {
   const { control, getValues, handleSubmit, setValue } = editor.form;
   const { fields, append, move, remove } = useFieldArray({ control, name: 'items', keyName: 'key' });
 
-  const indexOf = (id) => getValues('items').findIndex((item) => item.id === id);
+  // The actions keep their identity, so that a change to one item draws no other again.
+  const isAnyOpen = useRef(false);
+  isAnyOpen.current = open !== null;
+  const actions = useMemo(() => {
+    const indexOf = (id) => getValues('items').findIndex((item) => item.id === id);
 
-  const afterClosing =
-    (action) =>
-    (...args) => {
-      const proceed = () => {
-        setOpen(null);
-        action(...args);
+    const afterClosing =
+      (action) =>
+      (...args) => {
+        const proceed = () => {
+          setOpen(null);
+          action(...args);
+        };
+        return isAnyOpen.current ? handleSubmit(proceed)() : proceed();
       };
-      return open ? handleSubmit(proceed)() : proceed();
-    };
 
-  function keepsOneVisible(id) {
-    const hasOther = getValues('items').some((item) => item.id !== id && !item.hidden);
-    if (!hasOther)
-      tell({ title: 'A checklist needs at least one visible item', message: 'Add or show another first.' });
-    return hasOther;
-  }
-
-  function add() {
-    if (fields.length >= MAX_CHECKLIST_ITEMS) {
-      return tell({ title: `A checklist holds at most ${MAX_CHECKLIST_ITEMS} items` });
+    function keepsOneVisible(id) {
+      const hasOther = getValues('items').some((item) => item.id !== id && !item.hidden);
+      if (!hasOther)
+        tell({ title: 'A checklist needs at least one visible item', message: 'Add or show another first.' });
+      return hasOther;
     }
-    const id = newId();
-    append(asTyped({ ...BLANK, id }), { shouldFocus: false });
-    setOpen({ id, isNew: true });
-  }
 
-  function setHidden(id, hidden) {
-    if (!hidden || keepsOneVisible(id))
-      setValue(`items.${indexOf(id)}.hidden`, hidden, { shouldDirty: true });
-  }
+    function add() {
+      if (getValues('items').length >= MAX_CHECKLIST_ITEMS) {
+        return tell({ title: `A checklist holds at most ${MAX_CHECKLIST_ITEMS} items` });
+      }
+      const id = newId();
+      append(asTyped({ ...BLANK, id }), { shouldFocus: false });
+      setOpen({ id, isNew: true });
+    }
 
-  return {
-    ...editor,
-    fields,
-    open,
-    actions: {
+    function setHidden(id, hidden) {
+      if (!hidden || keepsOneVisible(id))
+        setValue(`items.${indexOf(id)}.hidden`, hidden, { shouldDirty: true });
+    }
+
+    return {
       edit: afterClosing((id) => setOpen({ id })),
       close: handleSubmit(() => setOpen(null)),
       add: afterClosing(add),
@@ -90,6 +90,8 @@ export function useItemEditor({ machineId, kind, items }) {
         setOpen(null);
         remove(indexOf(id));
       },
-    },
-  };
+    };
+  }, [getValues, handleSubmit, setValue, append, move, remove]);
+
+  return { ...editor, fields, open, actions };
 }

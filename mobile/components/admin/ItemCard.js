@@ -1,4 +1,5 @@
 import { parseReading } from '@eqi/core/readings';
+import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
@@ -28,6 +29,37 @@ function MoveButton({ canMove, ...props }) {
   return <IconButton disabled={!canMove} color={canMove ? undefined : colors.line} {...props} />;
 }
 
+// Apart from the summary, since hiding one item renumbers all that follow.
+const ItemButtons = memo(function ItemButtons({ id, text, hidden, index, isLast, actions }) {
+  return (
+    <View style={styles.buttons}>
+      <IconButton icon="create-outline" label={`Edit ${text}`} onPress={() => actions.edit(id)} />
+      <IconButton
+        icon={hidden ? 'eye-outline' : 'eye-off-outline'}
+        label={`${hidden ? 'Show' : 'Hide'} ${text}`}
+        onPress={() => actions.setHidden(id, !hidden)}
+      />
+      <MoveButton
+        icon="arrow-up"
+        label={`Move ${text} up`}
+        canMove={index > 0}
+        onPress={() => actions.move(index, index - 1)}
+      />
+      <MoveButton
+        icon="arrow-down"
+        label={`Move ${text} down`}
+        canMove={!isLast}
+        onPress={() => actions.move(index, index + 1)}
+      />
+      <Sortable.Handle>
+        <View testID="drag-handle" style={styles.handle}>
+          <Icon name="reorder-three" size={30} color={colors.muted} />
+        </View>
+      </Sortable.Handle>
+    </View>
+  );
+});
+
 function locate(items, id) {
   const index = items.findIndex((item) => item.id === id);
   return {
@@ -39,7 +71,7 @@ function locate(items, id) {
 }
 
 /** One item in the Item Editor: its summary and buttons, or its fields while it is open. */
-export function ItemCard({ control, id, isOpen, actions }) {
+export const ItemCard = memo(function ItemCard({ control, id, isOpen, actions }) {
   // Through `compute`, so that typing in one item draws no other again.
   const { item, index, number, isLast } = useWatch({
     control,
@@ -50,7 +82,6 @@ export function ItemCard({ control, id, isOpen, actions }) {
   if (index === -1) return null;
   if (isOpen) return <OpenItem control={control} item={item} index={index} actions={actions} />;
 
-  const { text, hidden } = item;
   const limits = {
     min: parseReading(item.min).value,
     max: parseReading(item.max).value,
@@ -59,34 +90,17 @@ export function ItemCard({ control, id, isOpen, actions }) {
   return (
     <Card style={styles.closed}>
       <ItemSummary number={number} item={{ ...item, ...limits }} />
-      <View style={styles.buttons}>
-        <IconButton icon="create-outline" label={`Edit ${text}`} onPress={() => actions.edit(id)} />
-        <IconButton
-          icon={hidden ? 'eye-outline' : 'eye-off-outline'}
-          label={`${hidden ? 'Show' : 'Hide'} ${text}`}
-          onPress={() => actions.setHidden(id, !hidden)}
-        />
-        <MoveButton
-          icon="arrow-up"
-          label={`Move ${text} up`}
-          canMove={index > 0}
-          onPress={() => actions.move(index, index - 1)}
-        />
-        <MoveButton
-          icon="arrow-down"
-          label={`Move ${text} down`}
-          canMove={!isLast}
-          onPress={() => actions.move(index, index + 1)}
-        />
-        <Sortable.Handle>
-          <View testID="drag-handle" style={styles.handle}>
-            <Icon name="reorder-three" size={30} color={colors.muted} />
-          </View>
-        </Sortable.Handle>
-      </View>
+      <ItemButtons
+        id={id}
+        text={item.text}
+        hidden={item.hidden}
+        index={index}
+        isLast={isLast}
+        actions={actions}
+      />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   open: { borderWidth: 2, borderColor: colors.primary },
