@@ -72,6 +72,27 @@ test('check 4: Submit is blocked by an unanswered item, which is brought into vi
   assert.equal((await stored()).length, 1);
 });
 
+test('Submit in a long sheet’s first frame scrolls to an item that was yet to be drawn', async (t) => {
+  const { page } = await scanCrane(t);
+  await answerAllOk(page, { except: [15] });
+  await page.addInitScript(() => {
+    const watcher = new MutationObserver(() => {
+      const submit = document.querySelector('[aria-label="Submit"]');
+      if (!submit) return;
+      watcher.disconnect();
+      window.rowsAtSubmit = document.querySelectorAll('[data-testid^="item-"]').length;
+      submit.click();
+    });
+    watcher.observe(document, { childList: true, subtree: true });
+  });
+  await page.reload();
+  await page.waitForFunction(
+    (card) => Math.abs(card.getBoundingClientRect().top - 69) < 1,
+    await itemCard(page, 15).elementHandle(),
+  );
+  assert.equal(await page.evaluate(() => window.rowsAtSubmit), 10);
+});
+
 test('check 11: a second start on the same day offers the existing inspection, or a correction copy', async (t) => {
   const { page, screenshot, stored } = await scanCrane(t);
   const count = await answerAllOk(page);

@@ -12,10 +12,8 @@ export const answer = (page, number, result) =>
 /** Taps OK on every item of the open checklist but those numbered in `except`. Returns how many items it has. */
 export async function answerAllOk(page, { except = [] } = {}) {
   await itemCard(page, 1).waitFor();
-  const count = await page
-    .getByTestId(/^item-\d+$/)
-    .filter({ visible: true })
-    .count();
+  const progress = page.getByRole('progressbar', { name: 'Items answered' });
+  const count = Number(await progress.getAttribute('aria-valuemax'));
   for (let number = 1; number <= count; number++) {
     if (!except.includes(number)) await answer(page, number, 'OK');
   }

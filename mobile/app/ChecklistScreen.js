@@ -1,7 +1,7 @@
 import { countAnswered } from '@eqi/core/sheet';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SheetHeader } from '../components/checklist/SheetHeader.js';
 import { SheetItems } from '../components/checklist/SheetItems.js';
 import { FaultWarning } from '../components/faults/FaultWarning.js';
@@ -12,12 +12,14 @@ import { ProgressBar } from '../components/ui/ProgressBar.js';
 import { Screen } from '../components/ui/Screen.js';
 import { Text } from '../components/ui/Text.js';
 import { useWorkspace } from '../context/WorkspaceContext.js';
+import { longPages } from '../device/longPages';
 import { openSheet } from '../hooks/openSheet.js';
 import { useExistingPrompt } from '../hooks/useExistingPrompt.js';
+import { useFirstScreenful } from '../hooks/useFirstScreenful.js';
 import { useScrollToItem } from '../hooks/useScrollToItem.js';
 import { useSheet } from '../hooks/useSheet.js';
 import { useSheetExits } from '../hooks/useSheetExits.js';
-import { layout } from '../styles/theme.js';
+import { layout, space } from '../styles/theme.js';
 
 function Sheet({ initial, earlier, onOpen, onCancel }) {
   const navigation = useNavigation();
@@ -29,6 +31,10 @@ function Sheet({ initial, earlier, onOpen, onCancel }) {
   const leaveFor = async (start) => (await exits.mayLeave()) && onOpen(start);
   const changeKind = (kind) => leaveFor({ machineId: sheet.machine_id, method: sheet.method, kind });
   useExistingPrompt(actions, { onKindChange: changeKind, onCancel });
+
+  const screenful = useFirstScreenful();
+  // Submit can only scroll to a row that is drawn.
+  const count = flagged.size > 0 ? Infinity : screenful;
 
   const answered = countAnswered(sheet);
   const total = sheet.items.length;
@@ -61,7 +67,16 @@ function Sheet({ initial, earlier, onOpen, onCancel }) {
         onKindChange={changeKind}
         onOpenEarlier={(draftId) => leaveFor({ draftId })}
       />
-      <SheetItems sheet={sheet} flagged={flagged} actions={actions} onPlaced={onPlaced} />
+      <View style={styles.items}>
+        <SheetItems
+          sheet={sheet}
+          flagged={flagged}
+          actions={actions}
+          count={count}
+          itemStyle={styles.item}
+          onPlaced={onPlaced}
+        />
+      </View>
       {isStored && (
         <Button label="Discard this sheet" variant="quiet" icon="trash-outline" onPress={exits.discard} />
       )}
@@ -104,3 +119,8 @@ export function ChecklistScreen({ navigation, route }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  items: { ...longPages.column, marginBottom: -space.md },
+  item: { marginBottom: space.md },
+});

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { longPages } from '../../device/longPages';
 import { colors, layout, radius, size, space } from '../../styles/theme.js';
 import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
@@ -53,8 +54,9 @@ export function Toggle({ label, names, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', gap: space.sm },
+  group: { ...longPages.part, flexDirection: 'row', gap: space.sm },
   choice: {
+    ...longPages.part,
     flex: 1,
     minHeight: size.control,
     flexDirection: 'row',
@@ -66,7 +68,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.card,
   },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { ...longPages.part, flexShrink: 1, textAlign: 'center' },
   toggle: {
     flexDirection: 'row',
     flexWrap: 'wrap',

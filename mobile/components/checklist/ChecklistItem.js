@@ -3,6 +3,7 @@ import { findItemProblem } from '@eqi/core/sheet';
 import { RESULT_NAMES } from '@eqi/core/words';
 import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { longPages } from '../../device/longPages';
 import { colors, layout, space } from '../../styles/theme.js';
 import { OpenFaultBadges } from '../faults/OpenFaultBadges.js';
 import { ChoiceGroup } from '../Form/ChoiceGroup.js';
@@ -40,7 +41,7 @@ function Reminder({ message }) {
 
 /** One line of the sheet. It shows its problem only when `flagged`: after Submit, or after a bad reading. */
 export const ChecklistItem = memo(function ChecklistItem(props) {
-  const { caption, number, item, answer, report, openFaults, flagged, actions, onPlaced } = props;
+  const { caption, number, item, answer, report, openFaults, flagged, actions, style, onPlaced } = props;
   const input = useRef(null);
   const problem = flagged ? findItemProblem(item, answer, report) : null;
   const isOnItem = problem?.field === 'result' || problem?.field === 'reading';
@@ -57,16 +58,20 @@ export const ChecklistItem = memo(function ChecklistItem(props) {
     <Card
       ref={(card) => onPlaced?.(item.id, card)}
       testID={`item-${number}`}
-      style={[styles.card, answer.result === 'ng' && styles.ng, problem && styles.blocked]}
+      style={[styles.card, answer.result === 'ng' && styles.ng, problem && styles.blocked, style]}
     >
-      <View>
+      <View style={longPages.part}>
         {caption ? (
           <Text variant="caption" color={colors.primary}>
             {caption}
           </Text>
         ) : null}
-        <Text variant="strong">{`${number}. ${item.text}`}</Text>
-        {item.hint ? <Text variant="hint">{item.hint}</Text> : null}
+        <Text variant="strong" style={longPages.part}>{`${number}. ${item.text}`}</Text>
+        {item.hint ? (
+          <Text variant="hint" style={longPages.part}>
+            {item.hint}
+          </Text>
+        ) : null}
         {limits ? <Text variant="caption">{`Limits: ${limits}`}</Text> : null}
       </View>
       <OpenFaultBadges faults={openFaults} />

@@ -20,12 +20,12 @@ function useOpenFaultsByItem(sheet) {
 }
 
 /**
- * The rows of a sheet, from `useSheet`. A tap redraws only its own row.
+ * The rows of a sheet, from `useSheet`. A tap redraws only its own row. `count` draws only the first so many.
  * Among other machines' rows, `shows(item, openFaults)` picks some and `caption` says whose they are.
  */
-export function SheetItems({ sheet, flagged, actions, shows, caption, onPlaced }) {
+export function SheetItems({ sheet, flagged, actions, count, itemStyle, shows, caption, onPlaced }) {
   const faultsByItem = useOpenFaultsByItem(sheet);
-  return sheet.items.map((item, index) => {
+  return sheet.items.slice(0, count).map((item, index) => {
     const openFaults = faultsByItem.get(item.id) ?? NO_FAULTS;
     if (shows && !shows(item, openFaults)) return null;
     return (
@@ -39,6 +39,7 @@ export function SheetItems({ sheet, flagged, actions, shows, caption, onPlaced }
         openFaults={openFaults}
         flagged={flagged.has(item.id)}
         actions={actions}
+        style={itemStyle}
         onPlaced={onPlaced}
       />
     );

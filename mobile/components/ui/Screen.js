@@ -1,11 +1,12 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { memo } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, space } from '../../styles/theme.js';
 import { IconButton } from './Button.js';
 import { Text } from './Text.js';
 
-function Header({ title, action, top }) {
+const Header = memo(function Header({ title, action, top }) {
   const navigation = useNavigation();
   const { key } = useRoute();
   const isFirst = useNavigationState((state) => state.routes[0].key === key);
@@ -20,7 +21,7 @@ function Header({ title, action, top }) {
       {action}
     </View>
   );
-}
+});
 
 /**
  * The frame of every screen, clear of the status bar, home bar and keyboard. `banner` and `footer` stay
