@@ -18,18 +18,18 @@ export function createActions({ clock, newId, outbox, drafts, sender, getSnapsho
   const inOrder = createOrder();
   const now = () => new Date(clock.now()).toISOString();
 
-  /** The reports that are queued or stored, and the photos that the server awaits but no step delivers. */
+  /** `known` lists the reports that are queued or stored. */
   function faultsSoFar() {
     const { faults = [], returned = [] } = getSnapshot() ?? {};
     const stored = [...faults, ...returned.flatMap((inspection) => inspection.faults)];
     const steps = outbox.steps().map(({ step }) => step);
-    const isAwaited = ({ id, uploaded }) => !uploaded && !steps.some((step) => step.id === id);
     return {
       known: [
         ...steps.flatMap((step) => (step.type === 'report' ? step.body : [])),
         ...stored.flatMap((fault) => fault.reports),
       ],
-      awaited: faults.flatMap((fault) => fault.photos.filter(isAwaited)),
+      downloaded: faults,
+      stepIds: new Set(steps.map((step) => step.id)),
     };
   }
 

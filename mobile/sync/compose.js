@@ -33,10 +33,21 @@ function newReportSteps(typed, { known, newId }) {
   return withPhotos(newStep('report', id, { ...repeat, comment, photo_ids }), 'fault');
 }
 
-/** A report that went from memory can outlive the app while its photos don't. `awaited` lists those. */
+/**
+ * A report that went from memory is in no record once the app has ended, and the download that shows it may
+ * not be stored either. So it is recorded as sent, with the photos that the server still awaits.
+ */
+function recoveredSteps({ id }, { downloaded, stepIds }) {
+  const fault = !stepIds.has(id) && downloaded.find(({ reports }) => reports.some((sent) => sent.id === id));
+  if (!fault) return [];
+  const body = fault.reports.find((sent) => sent.id === id);
+  const awaited = fault.photos.filter((photo) => photo.owner_id === id && !photo.uploaded);
+  return [{ ...newStep('report', id, body), reply: { id, fault } }, ...awaited.map(photoStep)];
+}
+
 const reportSteps = (report, context) => [
+  ...recoveredSteps(report, context),
   ...newReportSteps(report, context),
-  ...context.awaited.filter((photo) => photo.owner_id === report.id).map(photoStep),
 ];
 
 const extend = (steps, added) => (added.length > 0 ? [...steps, ...added] : steps);
@@ -69,7 +80,7 @@ export function addInspection(steps, { id, faults = [], returned_revision = 0, .
     return extend(steps, added);
 
   // Each report is carried as it was first queued. One that the server has sent back needs no carrying.
-  const queued = [...known.filter((report) => !report.received_at), ...added.map((step) => step.body)];
+  const queued = [...known, ...added.map((step) => step.body)].filter((report) => !report.received_at);
   const body = {
     ...inspection,
     faults: faults.flatMap((report) => queued.find((other) => other.id === report.id) ?? []),

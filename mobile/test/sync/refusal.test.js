@@ -76,3 +76,14 @@ test('if the app ends between that report and its photo, the next Submit sends t
   assert.deepEqual([await arrived(), restarted.getState().queue], [BOTH, []]);
   assert.equal(phone.writes().filter((request) => request === 'POST /photos').length, 1);
 });
+
+test('"Do not use" outlasts the draft, though no download that shows the report could be stored', async (t) => {
+  const { ws, phone, clock, machines, inspection } = await failToSubmit(t);
+  await phone.reconnect(ws);
+  const restarted = await phone.start();
+  Object.assign(phone, { online: false, refusesWrites: false });
+  await restarted.submit(inspection);
+  await clock.settle();
+  const { view, drafts } = (await phone.start()).getState();
+  assert.deepEqual([view.machineById(machines[0].id).status, drafts], ['out_of_service', []]);
+});
