@@ -48,6 +48,29 @@ test('check 3: on a device without NFC the button is disabled, and says why', as
   await screenshot('home-starts-320');
 });
 
+test('a list under another screen draws no rows, and comes back where it was', async (t) => {
+  const { world, openPhone } = await startProduct(t);
+  await addGenerators(world, 120);
+  const { page, screenshot } = await openPhone({ as: world.inspector });
+  const row = (number) => page.getByRole('button', { name: new RegExp(`^GN-${number} ·`) });
+  await tap(page, 'Pick machine');
+  await row(2).hover();
+  while ((await row(30).count()) === 0) {
+    await page.mouse.wheel(0, 300);
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+  await row(30).tap();
+  await answer(page, 1, 'OK');
+  assert.equal(await page.locator('[aria-label^="Favourite GN-"]').count(), 0);
+
+  await tap(page, 'Back');
+  await page.waitForFunction(() => {
+    const box = document.querySelector('[aria-label^="GN-30 ·"]')?.getBoundingClientRect();
+    return box?.top > 0 && box.top < innerHeight;
+  });
+  await screenshot('picker-returned');
+});
+
 test('check 8: a bulk check of three machines with all items OK creates three submitted inspections', async (t) => {
   const { world, openPhone } = await startProduct(t);
   const machines = await addGenerators(world, 5);

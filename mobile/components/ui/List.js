@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
+import { FlashList } from '../../device/FlashList';
 import { colors, layout, space, surfaces } from '../../styles/theme.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
