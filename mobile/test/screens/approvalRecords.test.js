@@ -145,8 +145,9 @@ test('an inspection returned since the last download is edited from its detail, 
     expect(screen.queryByRole('button', { name: 'Edit and resubmit' })).toBeNull();
 
     await goOnline();
+    // By number: printing elements for each failed try takes so long that the app gets no turn.
     await waitFor(() =>
-      expect(screen.getAllByText('Resubmitted by Demo Inspector')).toHaveLength(revision - 1),
+      expect(screen.getAllByText('Resubmitted by Demo Inspector').length).toBe(revision - 1),
     );
     expect(await storedInspections(world)).toMatchObject([
       { id, revision, performed_at, status: 'submitted', method: 'qr' },

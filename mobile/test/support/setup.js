@@ -1,5 +1,6 @@
 // Replaces the device, and nothing else.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { camera } from './camera.js';
 import { resetDevice } from './device.js';
@@ -51,6 +52,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// The query cache's five-minute timers would keep Jest running after the last test.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
 
 beforeEach(async () => {
   // Replies from a real server arrive when they will, which React would warn about each time.
