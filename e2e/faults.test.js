@@ -171,6 +171,26 @@ test('a weeping hose is the same fault the next day, raised to stop use and repo
   );
 });
 
+// Runs in the page, and taps the middle of the dialog's button in the first frame that shows it.
+function tapAsDialogOpens() {
+  const gotIt = document.querySelector('[aria-label="Got it"]');
+  if (!gotIt) return false;
+  const { x, y, width, height } = gotIt.getBoundingClientRect();
+  document.elementFromPoint(x + width / 2, y + height / 2).click();
+  return true;
+}
+
+test('the second tap of a double tap does not dismiss the order to tag out', async (t) => {
+  const { world, openPhone } = await startWithCrane(t);
+  const { page } = await openPhone({ as: world.inspector });
+  await openChecklist(page);
+  await answer(page, 2, 'NG');
+  await comment(page).fill('No brakes');
+  await Promise.all([page.waitForFunction(tapAsDialogOpens), tap(page, 'Report now')]);
+  await shown(page, 'The report has reached the server').waitFor();
+  await tap(page, 'Got it');
+});
+
 test('the browser’s own Back asks before it holds a stop-use report back', async (t) => {
   const { world, openPhone, craneStatus } = await startWithCrane(t);
   const { page } = await openPhone({ as: world.inspector });

@@ -1,7 +1,8 @@
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../styles/theme.js';
 import { Button } from '../ui/Button.js';
+import { shieldFromSecondTap, TapShield } from '../ui/TapShield.js';
 import { Text } from '../ui/Text.js';
 import { questions } from './questions.js';
 
@@ -10,6 +11,9 @@ export function DialogHost() {
   const [question] = questions.useValue();
   // What one user was asked is not for the next.
   useEffect(() => () => questions.set([]), []);
+  useLayoutEffect(() => {
+    if (question) shieldFromSecondTap();
+  }, [question]);
   if (!question) return null;
   const { title, message, content, choices = [], dismissLabel = 'Cancel', answer } = question;
   const dismiss = () => answer(undefined);
@@ -35,6 +39,7 @@ export function DialogHost() {
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

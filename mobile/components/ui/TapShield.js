@@ -6,7 +6,7 @@ const DOUBLE_TAP_MS = 300;
 
 const isRaised = createStore(false);
 
-/** For a form that closes at once: the second tap of a double tap would press whatever lay beneath it. */
+/** For a form that closes or a dialog that opens: a double tap's second tap would press whatever is now there. */
 export const shieldFromSecondTap = () => isRaised.set(true);
 
 export function TapShield() {
