@@ -11,6 +11,8 @@ import { ApiError } from '../errors.js';
 
 const PROGRAM = new URL('./process.js', import.meta.url);
 const MEMORY_LIMITS = ['--max-old-space-size=256', '--max-semi-space-size=8'];
+// On Linux a lowered priority holds for the main thread alone, and V8's four others would take every core.
+const ONE_BACKGROUND_THREAD = '--v8-pool-size=1';
 // Two large forms at once take the server and its processes past 500 MB.
 const MAX_AT_ONCE = 1;
 const MAX_WAITING = 10;
@@ -19,7 +21,7 @@ const MAX_RUNNING_MS = 15 * 60 * 1000;
 async function runProcess(job, output, signal) {
   signal.throwIfAborted();
   const child = fork(PROGRAM, {
-    execArgv: MEMORY_LIMITS,
+    execArgv: [...MEMORY_LIMITS, ONE_BACKGROUND_THREAD],
     stdio: ['ignore', output.fd, 'pipe', 'ipc'],
     timeout: MAX_RUNNING_MS,
     signal,
